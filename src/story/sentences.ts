@@ -1,17 +1,57 @@
 import type { Language } from '../languages/language';
+import { VOCABULARIES } from '../languages/vocabulary/vocabularies';
+import { listTerms, type Terms } from '../languages/vocabulary/vocabulary';
 
+const STOP = /[.!?]+(?:["'”“’)]|\s?»(?!\S))*|[。！？]+[”’）」』]*|\n/g;
+const SENTENCE_START = /^\s+[^\sa-zß-ÿ,;:)]/;
+const WORD_EDGE = /[\s("“„«'’]/;
+const LONGEST_WORD = 16;
+
+/** The text's sentences, with nothing lost but the space between them. A line break ends one too. */
 export function splitSentences(text: string, language: Language): string[] {
-  const end = separator(language) ? /(?<=[^\s.]{3}[.!?])\s+|\n/ : /(?<=[。！？])|\n/;
-  return text
-    .split(end)
-    .map((sentence) => sentence.trim())
-    .filter(Boolean);
+  const sentences: string[] = [];
+  let start = 0;
+  for (const { 0: stop, index } of text.matchAll(STOP)) {
+    const end = index + stop.length;
+    const before = text.slice(Math.max(start, index - LONGEST_WORD), index);
+    if (endsSentence(before, stop, text.slice(end, end + LONGEST_WORD), language)) {
+      sentences.push(text.slice(start, end).trim());
+      start = end;
+    }
+  }
+  return [...sentences, text.slice(start).trim()].filter(Boolean);
 }
 
 export function joinSentences(sentences: string[], language: Language): string {
-  return sentences.join(separator(language));
+  return sentences.join(language === 'ja' || language === 'zh' ? '' : ' ');
 }
 
-function separator(language: Language): string {
-  return language === 'ja' || language === 'zh' ? '' : ' ';
+function endsSentence(before: string, stop: string, after: string, language: Language): boolean {
+  if (stop === '\n') return true;
+  if (/[。！？]/.test(stop)) return !/[」』）]$/.test(stop);
+  if (!SENTENCE_START.test(after)) return false;
+  if (stop !== '.') return true;
+
+  const { fullStops } = VOCABULARIES[language];
+  if (!fullStops) return !/\w$/.test(before);
+
+  const word = before.split(WORD_EDGE).pop() ?? '';
+  const isInDoubt =
+    isInitial(word, before) ||
+    fullStops.ordinal?.test(word) ||
+    isListed(word, fullStops.abbreviations);
+  return !isInDoubt || isListed(after.trim().split(' ')[0] ?? '', fullStops.sentenceStarters);
+}
+
+/** The last letter of "J.", "U.S." or "J.-C.", but not the metres of "300 m.". */
+function isInitial(word: string, before: string): boolean {
+  return /(?:^|[.-])[A-Za-zÀ-Ýü]$|^[nv]\.Chr$/.test(word) && !/\d\sm$/.test(before);
+}
+
+const wordSets = new Map<Terms, Set<string>>();
+
+function isListed(word: string, terms: Terms): boolean {
+  const words = wordSets.get(terms) ?? new Set(listTerms(terms));
+  wordSets.set(terms, words);
+  return words.has(word.toLowerCase());
 }

@@ -1,0 +1,71 @@
+import type { Language } from '../languages/language';
+import { VOCABULARIES } from '../languages/vocabulary/vocabularies';
+import { withoutBrackets } from './brackets';
+import { findCues, type FoundCues } from './cues';
+import { sectionsWorthReading, type Section } from './sections';
+import { splitSentences } from './sentences';
+import type { Town } from './town';
+
+export interface ArticleSentence {
+  /** Without its brackets, but not yet checked for the ear. */
+  text: string;
+  cues: FoundCues;
+  section: Section['kind'] | 'summary';
+  opensParagraph: boolean;
+  /** Whether an "It" at its start would mean the town. */
+  followsTown: boolean;
+}
+
+// Longer than any story, so not worth a look.
+const MAX_SENTENCE_CHARACTERS = 700;
+
+export function summarySentences(summary: string, town: Town): ArticleSentence[] {
+  return bodySentences(summary, town).map((sentence) => ({ ...sentence, section: 'summary' }));
+}
+
+/** The sentences in order, each with what its words and its surroundings say about it. */
+export function bodySentences(body: string, town: Town): ArticleSentence[] {
+  return sectionsWorthReading(body, town).flatMap((section) => sectionSentences(section, town));
+}
+
+/** Whether it opens with "It" or "Its", or with no subject at all, as Spanish may. */
+export function borrowsSubject({ cues }: ArticleSentence): boolean {
+  return cues.sameSubject?.[0] === 0;
+}
+
+function sectionSentences(section: Section, town: Town): ArticleSentence[] {
+  const sentences: ArticleSentence[] = [];
+  // A subsection is often about one church or person, named only in its heading.
+  let followsTown = section.level <= 2;
+  for (const paragraph of section.text.split('\n')) {
+    paragraphSentences(paragraph, town.language).forEach((text, index) => {
+      const cues = findCues(text, town);
+      const sentence = {
+        text,
+        cues,
+        section: section.kind,
+        opensParagraph: index === 0,
+        followsTown,
+      };
+      const opensArticle = section.level === 0 && sentences.length === 0;
+      followsTown = opensArticle || leavesTownAsSubject(sentence);
+      sentences.push(sentence);
+    });
+  }
+  return sentences;
+}
+
+function paragraphSentences(paragraph: string, language: Language): string[] {
+  const { statistics } = VOCABULARIES[language];
+  return splitSentences(withoutBrackets(paragraph), language)
+    .filter((text) => text.length <= MAX_SENTENCE_CHARACTERS)
+    .map((text) => (statistics ? text.replace(statistics, '') : text));
+}
+
+function leavesTownAsSubject(sentence: ArticleSentence): boolean {
+  const { cues, followsTown } = sentence;
+  // After "The town has a castle", "It" is the castle.
+  if (cues.sights && !cues.fame) return false;
+  if (cues.town?.[0] === 0) return true;
+  return followsTown && (borrowsSubject(sentence) || cues.filler !== undefined);
+}

@@ -1,0 +1,81 @@
+import type { Language } from '../languages/language';
+import { VOCABULARIES } from '../languages/vocabulary/vocabularies';
+import type { ArticleSentence } from './articleSentences';
+import { findCues } from './cues';
+import { spokenWords } from './length';
+import { speakable, tidy } from './speakable';
+import type { Town } from './town';
+
+interface Version {
+  text: string;
+  words: number;
+  storyTerms: number;
+  fillerTerms: number;
+  dullTerms: number;
+}
+
+const MAX_WORDS = 45;
+// Hatnotes can come before it.
+const SENTENCES_SEARCHED = 3;
+// A tail cannot start before the "is a" has its noun.
+const SHORTEST_NOUN = 4;
+
+/** The sentence that says what the place is. */
+export function findDefinition(lead: ArticleSentence[], language: Language): string | null {
+  const { verb } = VOCABULARIES[language].definition;
+  const definition = lead
+    .slice(0, SENTENCES_SEARCHED)
+    .find(({ text, cues }) => !cues.signpost && verb.test(text) && /[.。]["”]?$/.test(text));
+  return definition ? tidy(definition.text) : null;
+}
+
+/**
+ * The definition without its other names, census and administration; null if it cannot be rid of
+ * them. Clauses go from the end only: one from the middle could leave a "which" on the wrong noun.
+ */
+export function shortDefinition(definition: string, town: Town, idealWords: number): string | null {
+  const versions = shorterAndShorter(withoutAsides(definition, town), town.language).flatMap(
+    (text) => tellableVersion(text, town) ?? [],
+  );
+  const shortest = versions.at(-1);
+  if (!shortest) return null;
+
+  const best = versions.find((version, index) => {
+    const endsOnStory = version.storyTerms > (versions[index + 1] ?? shortest).storyTerms;
+    const isBrisk = version.words <= idealWords && version.dullTerms === shortest.dullTerms;
+    return version.fillerTerms === shortest.fillerTerms && (endsOnStory || isBrisk);
+  });
+  return (best ?? shortest).text;
+}
+
+function withoutAsides(definition: string, { name, language }: Town): string {
+  const { script, definition: grammar } = VOCABULARIES[language];
+  const text = grammar.asides.reduce((rest, aside) => rest.replace(aside, ''), definition);
+  if (script !== 'latin' || !text.startsWith(`${name},`)) return text;
+  // As in "Bislig, officially the City of Bislig, is".
+  const verbAt = text.search(grammar.verb);
+  return text[verbAt - 1] === ',' ? name + text.slice(verbAt) : text;
+}
+
+function shorterAndShorter(definition: string, language: Language): string[] {
+  const { verb, tail } = VOCABULARIES[language].definition;
+  const isA = verb.exec(definition);
+  if (!tail || !isA) return [definition];
+  const fullStop = definition.endsWith('。') ? '。' : '.';
+  const cuts = [...definition.matchAll(tail)]
+    .filter(({ index }) => index >= isA.index + isA[0].length + SHORTEST_NOUN)
+    .map(({ index }) => definition.slice(0, index).trimEnd() + fullStop);
+  return [definition, ...cuts.reverse()];
+}
+
+function tellableVersion(sentence: string, town: Town): Version | null {
+  const text = speakable(sentence, town.language);
+  if (!text) return null;
+  const cues = findCues(text, town);
+  const words = spokenWords(text, town.language);
+  const hasStatistics = cues.filler && /\d/.test(text);
+  if (words > MAX_WORDS || hasStatistics || cues.crime || cues.disaster || cues.hole) return null;
+  const { fame = [], founding = [], name = [], sights = [], filler = [], dull = [] } = cues;
+  const storyTerms = [fame, founding, name, sights].flat().length;
+  return { text, words, storyTerms, fillerTerms: filler.length, dullTerms: dull.length };
+}
