@@ -1,4 +1,4 @@
-const ES_MODULES = 'kdbush|geokdbush|tinyqueue|flatqueue|quick-lru';
+const ES_MODULES = 'kdbush|geokdbush|tinyqueue|quick-lru|p-limit|yocto-queue';
 
 module.exports = {
   projects: [

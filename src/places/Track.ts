@@ -1,0 +1,68 @@
+import { MINUTE_MS, SECOND_MS, type Clock } from '../time/clock';
+import { speedKmh, type Course } from './course';
+import type { Fix } from './location';
+
+const MAX_AGE_MS = 30 * SECOND_MS;
+// Worse than this comes from cell towers, and can be a whole village off.
+const MAX_INACCURACY_M = 200;
+const MAX_SPEED_KMH = 350;
+const MEMORY_MS = 3 * MINUTE_MS;
+// Long enough to even out GPS jitter, short enough to follow a bend.
+const HEADING_MS = 3 * SECOND_MS;
+
+function isDrivable(from: Fix, fix: Fix): boolean {
+  return fix.time > from.time && speedKmh({ from, fix }) <= MAX_SPEED_KMH;
+}
+
+/** The last few minutes of believable fixes. */
+export class Track {
+  /** Newest first. */
+  private fixes: Fix[] = [];
+  private stray: Fix | null = null;
+
+  constructor(private readonly clock: Clock) {}
+
+  /** Returns whether the fix was believed. */
+  add(fix: Fix): boolean {
+    const [latest] = this.fixes;
+    if (this.isStale(fix) || (fix.accuracyM ?? 0) > MAX_INACCURACY_M) return false;
+    if (latest && fix.time <= latest.time) return false;
+
+    if (latest && !isDrivable(latest, fix)) {
+      // One jump is a stray. Two that agree mean that it was the track that was wrong.
+      if (!this.stray || !isDrivable(this.stray, fix)) {
+        this.stray = fix;
+        return false;
+      }
+      this.fixes = [];
+    }
+    this.stray = null;
+    this.fixes = [fix, ...this.fixes.filter(({ time }) => fix.time - time <= MEMORY_MS)];
+    return true;
+  }
+
+  clear(): void {
+    this.fixes = [];
+  }
+
+  /** Where the car is heading this moment. Null while fixes are not coming. */
+  get course(): Course | null {
+    return this.courseOver(HEADING_MS);
+  }
+
+  /** Where the road is leading, bends aside. */
+  get generalCourse(): Course | null {
+    return this.courseOver(MEMORY_MS);
+  }
+
+  private isStale({ time }: Fix): boolean {
+    return this.clock.now() - time > MAX_AGE_MS;
+  }
+
+  private courseOver(ms: number): Course | null {
+    const [fix] = this.fixes;
+    if (!fix || this.isStale(fix)) return null;
+    const from = this.fixes.find(({ time }) => fix.time - time >= ms) ?? this.fixes.at(-1) ?? fix;
+    return { from, fix };
+  }
+}

@@ -1,0 +1,9 @@
+export const DISTANCE_UNITS = ['km', 'mi'] as const;
+
+export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
+
+const KM_PER_MILE = 1.609344;
+
+export function roundedDistance(km: number, unit: DistanceUnit): number {
+  return Math.round(unit === 'mi' ? km / KM_PER_MILE : km);
+}

@@ -1,0 +1,9 @@
+export interface Clock {
+  now(): number;
+  /** Returns a function that cancels the timer. */
+  setTimer(ms: number, callback: () => void): () => void;
+}
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
