@@ -1,0 +1,42 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type Clock } from '../time/clock';
+
+const MAX_A_MINUTE = 10;
+// Fetching ahead stops short of the limits, so that a story always finds room.
+const MAX_A_MINUTE_AHEAD = 4;
+const MAX_AN_HOUR_AHEAD = 50;
+const DEFAULT_RETRY_AFTER_MS = MINUTE_MS;
+
+/** How much this install may ask of Wikipedia. All installs share one rate limit there. */
+export class RequestAllowance {
+  private sentAt: number[] = [];
+  private blockedUntil = -Infinity;
+
+  constructor(private readonly clock: Clock) {}
+
+  /** Counts one request, or throws where there is no room for it. */
+  take(isAhead: boolean): void {
+    if (!this.hasRoom(isAhead)) throw new Error('No room for another request to Wikipedia');
+    this.sentAt = [...this.sentWithin(HOUR_MS), this.clock.now()];
+  }
+
+  /** Takes a `Retry-After` header, which is a number of seconds or a date. */
+  backOff(retryAfter: string | null): void {
+    const now = this.clock.now();
+    const header = retryAfter ?? '';
+    const until = /^\d+$/.test(header) ? now + Number(header) * SECOND_MS : Date.parse(header);
+    this.blockedUntil = Math.max(this.blockedUntil, until || now + DEFAULT_RETRY_AFTER_MS);
+  }
+
+  private hasRoom(isAhead: boolean): boolean {
+    if (this.clock.now() < this.blockedUntil) return false;
+    const lastMinute = this.sentWithin(MINUTE_MS).length;
+    return isAhead
+      ? lastMinute < MAX_A_MINUTE_AHEAD && this.sentWithin(HOUR_MS).length < MAX_AN_HOUR_AHEAD
+      : lastMinute < MAX_A_MINUTE;
+  }
+
+  private sentWithin(ms: number): number[] {
+    const since = this.clock.now() - ms;
+    return this.sentAt.filter((time) => time >= since);
+  }
+}
