@@ -1,0 +1,29 @@
+import type { Language, WrittenLanguage } from '../languages/language';
+import type { TimeOfDay, WeatherCondition } from '../languages/phrasebooks/phrasebook';
+import type { Persona } from '../personas/persona';
+import type { DistanceUnit } from '../places/distanceUnit';
+import type { PlaceAtDistance } from '../places/place';
+import type { Town } from '../places/town';
+
+/** Why a story is told: the drive began here, the car came in, or the user asked. */
+export type Cue = 'start' | 'arrival' | 'request';
+
+/** All that shapes one story apart from its article, fixed when the story is begun. */
+export interface Occasion {
+  town: Town;
+  cue: Cue;
+  persona: Persona;
+  language: Language;
+  written: WrittenLanguage;
+  distanceUnit: DistanceUnit;
+  nearestCity: PlaceAtDistance;
+  weather: WeatherCondition | null;
+  timeOfDay: TimeOfDay;
+  /** Counts up from story to story, to vary the wording. */
+  turn: number;
+}
+
+/** The occasion as it is when an article in another language is read out. */
+export function inLanguage(language: Language, occasion: Occasion): Occasion {
+  return language === occasion.language ? occasion : { ...occasion, language, written: language };
+}
