@@ -1,7 +1,7 @@
 import type { Language } from '../languages/language';
 import { VOCABULARIES } from '../languages/vocabulary/vocabularies';
 import { withoutBrackets } from './brackets';
-import { findCues, type FoundCues } from './cues';
+import { comesEarly, findCues, type FoundCues } from './cues';
 import { sectionsWorthReading, type Section } from './sections';
 import { splitSentences } from './sentences';
 import type { Town } from './town';
@@ -30,7 +30,9 @@ export function bodySentences(body: string, town: Town): ArticleSentence[] {
 
 /** Whether it opens with "It" or "Its", or with no subject at all, as Spanish may. */
 export function borrowsSubject({ cues }: ArticleSentence): boolean {
-  return cues.sameSubject?.[0] === 0;
+  const pronounAt = cues.townPronoun?.[0] ?? Infinity;
+  const townAt = cues.town?.[0] ?? Infinity;
+  return cues.sameSubject?.[0] === 0 || (comesEarly(pronounAt) && pronounAt < townAt);
 }
 
 function sectionSentences(section: Section, town: Town): ArticleSentence[] {
@@ -48,7 +50,7 @@ function sectionSentences(section: Section, town: Town): ArticleSentence[] {
         followsTown,
       };
       const opensArticle = section.level === 0 && sentences.length === 0;
-      followsTown = opensArticle || leavesTownAsSubject(sentence);
+      followsTown = opensArticle || leavesTownAsSubject(sentence, town);
       sentences.push(sentence);
     });
   }
@@ -56,16 +58,23 @@ function sectionSentences(section: Section, town: Town): ArticleSentence[] {
 }
 
 function paragraphSentences(paragraph: string, language: Language): string[] {
-  const { statistics } = VOCABULARIES[language];
   return splitSentences(withoutBrackets(paragraph), language)
     .filter((text) => text.length <= MAX_SENTENCE_CHARACTERS)
-    .map((text) => (statistics ? text.replace(statistics, '') : text));
+    .map((text) => withoutNeedlessWords(text, language));
 }
 
-function leavesTownAsSubject(sentence: ArticleSentence): boolean {
-  const { cues, followsTown } = sentence;
+function withoutNeedlessWords(sentence: string, language: Language): string {
+  const { connective, fillerClause } = VOCABULARIES[language];
+  const text = fillerClause ? sentence.replace(fillerClause, '') : sentence;
+  if (!connective?.test(text)) return text;
+  const rest = text.replace(connective, '');
+  return rest.charAt(0).toUpperCase() + rest.slice(1);
+}
+
+function leavesTownAsSubject(sentence: ArticleSentence, town: Town): boolean {
+  const { text, cues, followsTown } = sentence;
   // After "The town has a castle", "It" is the castle.
-  if (cues.sights && !cues.fame) return false;
-  if (cues.town?.[0] === 0) return true;
+  if (cues.institution || (cues.sights && !cues.fame)) return false;
+  if (cues.town?.[0] === 0 || text.includes(`, ${town.name} `)) return true;
   return followsTown && (borrowsSubject(sentence) || cues.filler !== undefined);
 }

@@ -1,15 +1,20 @@
 const BRACKET = /([()[\]{}（）［］【】〔〕])/;
 const OPENING = new Set('([{（［【〔');
+const CLOSING = new Set(')]}）］】〕');
+const REST_OF_A_WORD = /^[a-zß-ÿ]/;
 
-/** Removes every bracketed aside, nested ones too. A bracket without a partner stays. */
+/**
+ * Removes every bracketed aside, nested ones too. A bracket without a partner stays, and so does a
+ * pair inside a word, as in "(wind)mill".
+ */
 export function withoutBrackets(text: string): string {
+  const pieces = text.split(BRACKET);
   const kept: string[] = [];
   const openings: number[] = [];
-  text.split(BRACKET).forEach((piece, index) => {
-    const isBracket = index % 2 === 1;
+  pieces.forEach((piece, index) => {
     if (OPENING.has(piece)) openings.push(kept.length);
-    const opening = isBracket && !OPENING.has(piece) ? openings.pop() : undefined;
-    if (opening === undefined) {
+    const opening = CLOSING.has(piece) ? openings.pop() : undefined;
+    if (opening === undefined || REST_OF_A_WORD.test(pieces[index + 1] ?? '')) {
       kept.push(piece);
     } else {
       kept.length = opening;

@@ -1,4 +1,4 @@
-import type { RankedSentence } from './ranking';
+import type { RankedSentence, Theme } from './ranking';
 import { gistOf, repeats } from './repeats';
 import { speakable } from './speakable';
 import type { Town } from './town';
@@ -21,17 +21,28 @@ const MAX_FACTS_WITH_A_WEAK_ONE = 2;
 /** Takes sentences from the top of the ranking that are speakable, new and fit the time left. */
 export function chooseFacts(ranking: RankedSentence[], { town, known, fits }: Listener): Fact[] {
   const heard = known.map((text) => gistOf(text, town));
+  const untried = new Set(ranking);
   const facts: Fact[] = [];
-  const hasRoomFor = (text: string) => fits([...facts.map((fact) => fact.text), text]);
 
-  for (const candidate of ranking) {
-    if (facts.length >= (candidate.isGood ? MAX_FACTS : MAX_FACTS_WITH_A_WEAK_ONE)) break;
+  const consider = (candidate: RankedSentence) => {
+    untried.delete(candidate);
     const text = speakable(candidate.sentence.text, town.language);
-    if (!text || !hasRoomFor(text)) continue;
+    if (!text || !fits([...facts.map((fact) => fact.text), text])) return;
     const gist = gistOf(text, town);
-    if (heard.some((told) => repeats(gist, told))) continue;
+    if (heard.some((told) => repeats(gist, told))) return;
     heard.push(gist);
     facts.push({ ...candidate, text });
-  }
+  };
+  const fillUpTo = (count: number, isWanted: (candidate: RankedSentence) => boolean) => {
+    for (const candidate of untried) {
+      if (facts.length < count && isWanted(candidate)) consider(candidate);
+    }
+  };
+  const isNewTheme = (theme: Theme) => !facts.some(({ themes }) => themes.includes(theme));
+
+  // Variety comes first, or a story would be three churches.
+  fillUpTo(MAX_FACTS, ({ isGood, themes }) => isGood && themes.some(isNewTheme));
+  fillUpTo(MAX_FACTS, ({ isGood }) => isGood);
+  fillUpTo(MAX_FACTS_WITH_A_WEAK_ONE, () => true);
   return facts;
 }

@@ -12,6 +12,7 @@ interface LetterTree {
   cues?: Cue[];
 }
 
+const EARLY_CHARACTERS = 30;
 const TOWN_NAME = '@';
 const NUMBER = /\d+(?:[.,]\d+)*/g;
 const WORD_GAP = /[\s,.;:!?"“”„«»'’–—-]{2,}|[,.;:!?"“”„«»'’–—\u00a0\u202f-]/g;
@@ -39,6 +40,11 @@ export function findCues(text: string, { name, language }: Town): FoundCues {
   return found;
 }
 
+/** A word this early has nothing in its own sentence to refer to. */
+export function comesEarly(position: number): boolean {
+  return position < EARLY_CHARACTERS;
+}
+
 function comparable(text: string, language: Language): string {
   const padded = ` ${text.toLowerCase().replace(NUMBER, '#')} $ `;
   return VOCABULARIES[language].script === 'latin' ? padded.replace(WORD_GAP, ' ') : padded;
@@ -59,7 +65,7 @@ function plantTree(language: Language): LetterTree {
 
   add(TOWN_NAME, 'town');
   for (const cue of Object.keys(cues) as Cue[]) {
-    for (const term of listTerms(cues[cue])) add(term, cue);
+    for (const term of listTerms(cues[cue] ?? '')) add(term, cue);
   }
   return root;
 }

@@ -14,6 +14,7 @@ interface Version {
   dullTerms: number;
 }
 
+const BARE_WORDS = 6;
 const MAX_WORDS = 45;
 // Hatnotes can come before it.
 const SENTENCES_SEARCHED = 3;
@@ -37,7 +38,7 @@ export function shortDefinition(definition: string, town: Town, idealWords: numb
   const versions = shorterAndShorter(withoutAsides(definition, town), town.language).flatMap(
     (text) => tellableVersion(text, town) ?? [],
   );
-  const shortest = versions.at(-1);
+  const shortest = shortestThatSaysWhere(versions);
   if (!shortest) return null;
 
   const best = versions.find((version, index) => {
@@ -48,13 +49,26 @@ export function shortDefinition(definition: string, town: Town, idealWords: numb
   return (best ?? shortest).text;
 }
 
+/** "X is a town 5 miles from Y" beats a bare "X is a town", unless the rest is census. */
+function shortestThatSaysWhere(versions: Version[]): Version | undefined {
+  const [shortest, next] = [...versions].reverse();
+  const isBare = shortest && shortest.words <= BARE_WORDS;
+  return isBare && next?.fillerTerms === 0 ? next : shortest;
+}
+
 function withoutAsides(definition: string, { name, language }: Town): string {
-  const { script, definition: grammar } = VOCABULARIES[language];
+  const grammar = VOCABULARIES[language].definition;
   const text = grammar.asides.reduce((rest, aside) => rest.replace(aside, ''), definition);
-  if (script !== 'latin' || !text.startsWith(`${name},`)) return text;
-  // As in "Bislig, officially the City of Bislig, is".
+  const [subject = ''] = text.split(',');
   const verbAt = text.search(grammar.verb);
-  return text[verbAt - 1] === ',' ? name + text.slice(verbAt) : text;
+  // As in "Bislig, officially the City of Bislig, is".
+  const hasOtherNames =
+    text[verbAt - 1] === ',' && (subject.includes(name) || name.includes(subject));
+  if (hasOtherNames) return subject + text.slice(verbAt);
+  // As in "Redlands /ˈrɛdlᵻndz/ is".
+  const hasBareAside =
+    verbAt > 0 && text.startsWith(name) && !speakable(text.slice(0, verbAt), language);
+  return hasBareAside ? name + text.slice(verbAt) : text;
 }
 
 function shorterAndShorter(definition: string, language: Language): string[] {

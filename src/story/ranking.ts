@@ -4,10 +4,11 @@ import { borrowsSubject, type ArticleSentence } from './articleSentences';
 import { standsAlone } from './standsAlone';
 import { yearsIn } from './years';
 
-type Theme = keyof Themes;
+export type Theme = keyof Themes;
 
 export interface RankedSentence {
   sentence: ArticleSentence;
+  themes: Theme[];
   /** Worth a story of its own. The others only round one out. */
   isGood: boolean;
 }
@@ -15,7 +16,7 @@ export interface RankedSentence {
 const THEME_POINTS: Record<Theme, number> = {
   fame: 3.5,
   name: 3,
-  founding: 3,
+  founding: 3.5,
   sights: 3,
   history: 2.5,
   drama: 2,
@@ -32,6 +33,9 @@ const TASTE_POINTS: Record<PresetId, Partial<Record<Theme, number>>> = {
   storyteller: { drama: 4.5, landscape: 3.5 },
   wit: { oddity: 6, name: 2.5 },
 };
+
+const BONUS = { mentionsTown: 2, summaryOrStorySection: 1.5, opensParagraph: 1 };
+const PENALTY = { midParagraphAside: 1.25, dullWord: 0.75, extraNumber: 0.75, extraComma: 0.5 };
 
 const GOOD_POINTS = 2;
 const PASSABLE_POINTS = 1;
@@ -51,6 +55,7 @@ export function rankSentences(sentences: ArticleSentence[], taste: PresetId): Ra
     )
     .map(({ sentence, worth }) => ({
       sentence,
+      themes: themesOf(sentence),
       isGood: worth >= GOOD_POINTS,
       points: worth + prominence(sentence) + appeal(sentence, taste),
     }))
@@ -62,7 +67,7 @@ function themesOf({ cues }: ArticleSentence): Theme[] {
 }
 
 function isFitToTell({ text, cues }: ArticleSentence): boolean {
-  if (cues.filler || cues.crime || text.includes('%')) return false;
+  if (cues.filler || cues.crime) return false;
   if (!cues.disaster) return true;
   const years = yearsIn(text);
   return years.length > 0 && years.every((year) => year < LIVING_MEMORY_YEAR);
@@ -74,10 +79,12 @@ function interest(sentence: ArticleSentence): number {
   return Math.max(...points) + Math.min(points.length - 1, 2);
 }
 
+function mentionsTown(sentence: ArticleSentence): boolean {
+  return sentence.cues.town !== undefined || borrowsSubject(sentence);
+}
+
 function isAboutTown(sentence: ArticleSentence): boolean {
-  return (
-    sentence.cues.town !== undefined || borrowsSubject(sentence) || sentence.section === 'summary'
-  );
+  return mentionsTown(sentence) || sentence.section === 'summary';
 }
 
 function tedium(sentence: ArticleSentence): number {
@@ -85,20 +92,19 @@ function tedium(sentence: ArticleSentence): number {
   const numbers = text.match(/\d[\d.,]*/g)?.length ?? 0;
   const commas = text.match(/[,;] |[、，]/g)?.length ?? 0;
   return (
-    (isAboutTown(sentence) || opensParagraph ? 0 : 1.25) +
-    new Set(cues.dull).size * 0.75 +
-    Math.max(0, numbers - EASY_NUMBERS) * 0.75 +
-    Math.max(0, commas - EASY_COMMAS) * 0.5
+    (isAboutTown(sentence) || opensParagraph ? 0 : PENALTY.midParagraphAside) +
+    new Set(cues.dull).size * PENALTY.dullWord +
+    Math.max(0, numbers - EASY_NUMBERS) * PENALTY.extraNumber +
+    Math.max(0, commas - EASY_COMMAS) * PENALTY.extraComma
   );
 }
 
 /** A sentence that names the town or opens a paragraph is the least likely to need its context. */
 function prominence(sentence: ArticleSentence): number {
-  const { cues, opensParagraph, section } = sentence;
   return (
-    (cues.town || borrowsSubject(sentence) ? 2 : 0) +
-    (opensParagraph ? 1 : 0) +
-    (section === 'plain' ? 0 : 1.5)
+    (mentionsTown(sentence) ? BONUS.mentionsTown : 0) +
+    (sentence.opensParagraph ? BONUS.opensParagraph : 0) +
+    (sentence.section === 'plain' ? 0 : BONUS.summaryOrStorySection)
   );
 }
 

@@ -29,6 +29,7 @@ export function joinSentences(sentences: string[], language: Language): string {
 function endsSentence(before: string, stop: string, after: string, language: Language): boolean {
   if (stop === '\n') return true;
   if (/[。！？]/.test(stop)) return !/[」』）]$/.test(stop);
+  if (lacksOnlyItsSpace(before, after)) return true;
   if (!SENTENCE_START.test(after)) return false;
   if (stop !== '.') return true;
 
@@ -41,6 +42,11 @@ function endsSentence(before: string, stop: string, after: string, language: Lan
     fullStops.ordinal?.test(word) ||
     isListed(word, fullStops.abbreviations);
   return !isInDoubt || isListed(after.trim().split(' ')[0] ?? '', fullStops.sentenceStarters);
+}
+
+/** Removing a footnote mark can take the space with it: "in France.The town". */
+function lacksOnlyItsSpace(before: string, after: string): boolean {
+  return /^[A-Z][a-z]/.test(after) && /[a-z\d]{4}$/.test(before);
 }
 
 /** The last letter of "J.", "U.S." or "J.-C.", but not the metres of "300 m.". */

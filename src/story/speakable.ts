@@ -4,7 +4,7 @@ import type { Vocabulary } from '../languages/vocabulary/vocabulary';
 
 // Listing what a voice can say is shorter and safer than listing what it cannot.
 const UNSPEAKABLE: Record<Vocabulary['script'], RegExp> = {
-  latin: /[^ -"$-',-;?A-Za-zÀ-ÖØ-öø-ſƠơƯưǍ-ǜȘ-țḀ-ỹ‘’“”„«»–—¡¿£€]/,
+  latin: /[^ -"$&',-;?A-Za-zÀ-ÖØ-öø-ſƠơƯưǍ-ǜȘ-țḀ-ỹ‘’“”„«»–—¡¿£€]/,
   japanese: /[^ぁ-ヿ一-鿿々〆﨑\dA-Z０-９ 、。，！？,.＝-]/,
   chinese: /[^一-鿿〇\dA-Z０-９ 、。，！？；：,.“”‘’"·‧・—－-]/,
   korean: /[^가-힣\dA-Z ,.!?"'‘’“”·ㆍ-]/,
@@ -49,7 +49,7 @@ function withUnitsInWords(text: string, language: Language): string {
     if (script !== 'latin') return amount + unit;
     // "1 km" and "a 5 km trail" need a singular; the symbol stays, and rules the sentence out.
     const isSingular =
-      amount === '1' || (language === 'en' && /\ban? $/i.test(text.slice(0, index)));
+      amount === '1' || (language === 'en' && /\b(?:an?|the|its) $/i.test(text.slice(0, index)));
     return isSingular ? measure : `${amount} ${unit}`;
   });
 }

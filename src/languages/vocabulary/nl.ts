@@ -35,7 +35,7 @@ export const nl: Vocabulary = {
       samenvoeging, opgeheven, *verkiezing*, gemeenteraad, burgemeester*, wethouder*, zetels,
       postcode*, *klimaat, *temperatuur, neerslag, bus, bussen, buslijn*, dienstregeling,
       stadsregio, samenwerkings*, agglomeratie, grenst, procent, *herindeling*, gemeentewapen,
-      stedenband`,
+      stedenband, van de bevolking`,
     dull: `bestuurlijk*, deelgemeente*, zelfstandige gemeente, arrondissement, kanton, district,
       hoofdplaats, gemeentehuis, deel uit, # km, kilometer, ten noord*, ten zuid*, ten oosten,
       ten westen, *snelweg*, rijksweg, station, luchthaven, *school, scholen, *club, *vereniging*,
@@ -53,6 +53,7 @@ export const nl: Vocabulary = {
       de plaatsnaam, dit dorp, deze stad, deze plaats, deze gemeente, hier`,
     sameSubject: `het is, het was, het werd, het ligt, het heeft, het staat, het wordt, het kreeg,
       ze, zij, zijn, haar`,
+    institution: `*school, universiteit, station, luchthaven, bedrijf, *fabriek, *club, festival`,
     danglingOpener: `dat, die, dan, toen, later, zo, maar, en, toch, ook, wel, verder, daarnaast,
       bovendien, tevens, daar*, hierbij, hierin, hiervan, uiteindelijk, een ander*, andere,
       anderen, sommigen, beide, het gebouw, het huis, het pand, de toren, het bedrijf, de familie,
@@ -65,7 +66,7 @@ export const nl: Vocabulary = {
     verb: `is, zijn, was, waren, werd, werden, wordt, worden, heeft, hebben, had, ligt, liggen,
       lag, staat, staan, stond, kreeg, kwam, komt, ging, ontstond, dateert, stamt, betekent,
       bevindt, bevinden, vindt, vond, kent, kan, zou, vormt, verwijst, bleef, liet, zich`,
-    hole: `van $, en $, de $, het $, een $, met $, en ligt $`,
+    hole: `van $, en $, de $, het $, een $, met $, en ligt $, ligt op $, gelegen op $`,
     storyHeading: `geschiedenis, naam, etymologie, toponymie, bezienswaardigheden, monumenten,
       cultuur, toerisme, evenementen, folklore, trivia`,
     skippedHeading: `demografi*, bevolking*, politiek, bestuur, gemeenteraad, kernen, klimaat,
@@ -80,7 +81,9 @@ export const nl: Vocabulary = {
   units: { km: 'kilometer', m: 'meter', cm: 'centimeter', ha: 'hectare' },
   definition: {
     verb: / (?:is|was|zijn|ligt) /,
-    asides: [/ (?:met|van) (?:ongeveer |ruim |circa |bijna |zo'n )?\d[\d\s.]{0,12}inwoners/],
-    tail: /;|,? (?:en (?:is|telt|heeft|ligt|maakt|behoort|(?:de |een |tevens )?(?:hoofdplaats|deelgemeente))|die|dat|met een(?= oppervlakte| bevolking| inwon)|(?:gelegen )?(?:op )?(?:ongeveer |circa |zo'n )?[\d,]+\s(?:km|kilometer)) |, (?:gelegen|met|waar) /g,
+    asides: [
+      /(?<!bevolking) (?:met|van) (?:ongeveer |ruim |circa |bijna |zo'n )?\d[\d\s.]{0,12}inwoners/,
+    ],
+    tail: /;|,? (?:en (?:is|telt|heeft|ligt|maakt|behoort|(?:de |een |tevens )?(?:hoofdplaats|deelgemeente))|die|dat|met(?= .*(?:oppervlakte|bevolking|inwon))|(?:gelegen |(?<=, ))(?:op )?(?:ongeveer |circa |zo'n )?[\d,]+\s(?:km|kilometer)) |, (?:gelegen|met|waar) /g,
   },
 };

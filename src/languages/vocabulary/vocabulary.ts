@@ -35,12 +35,16 @@ export interface Cues extends Themes {
   /** Ways to mention the town without its name. */
   town: Terms;
   /** Opens a sentence that carries on with the subject of the one before. */
-  sameSubject: Terms;
+  sameSubject?: Terms;
+  /** Does the same from anywhere in the first few words. */
+  townPronoun?: Terms;
+  /** Besides a sight, what the next sentence's "It" could mean instead of the town. */
+  institution?: Terms;
   /** Needs an earlier sentence when it comes first. */
   danglingOpener: Terms;
   /** Needs an earlier sentence when it comes in the first few words. */
   earlyReference: Terms;
-  /** Needs an earlier sentence wherever it comes. */
+  /** Needs an earlier sentence unless it comes late in a long one. */
   backReference: Terms;
   /** Tells a sentence from a list item. */
   verb: Terms;
@@ -65,8 +69,10 @@ export interface Vocabulary {
   };
   /** Symbols as they are spoken after a number above one. */
   units: Record<string, string>;
-  /** Census clauses that can be deleted from any sentence. */
-  statistics?: RegExp;
+  /** An opening "Moreover," that a sentence means the same without. */
+  connective?: RegExp;
+  /** Census and administrative clauses that can be deleted from any sentence. */
+  fillerClause?: RegExp;
   /** How to shorten the sentence that says what the place is. */
   definition: {
     /** The "is a". */

@@ -1,0 +1,26 @@
+import type { Language } from '../../src/languages/language';
+import type { PresetId } from '../../src/personas/presets';
+import type { Article } from './readArticles';
+import { spokenStory } from './spokenStory';
+
+// 100 kB in English, and up to 300 kB in Japanese.
+const CHARACTERS = 100_000;
+const LATER_CALLS = 9;
+
+/** Milliseconds for a story from the language's articles run together, with no section to skip. */
+export function timeLongArticle(articles: Article[], lang: Language, persona: PresetId) {
+  const prose = articles
+    .filter((article) => article.lang === lang)
+    .map(({ lead, text }) => `${(text ?? lead).replace(/^=.*$/gm, '')}\n`)
+    .join('');
+  const article = { lang, title: 'Longtown', lead: '', text: ''.padEnd(CHARACTERS, prose) };
+  const time = () => {
+    const start = performance.now();
+    spokenStory(article, persona);
+    return Math.round(performance.now() - start);
+  };
+
+  const firstCall = time();
+  const later = Array.from({ length: LATER_CALLS }, time).sort((a, b) => a - b);
+  return { 'first call': firstCall, 'median after': later[Math.floor(LATER_CALLS / 2)] };
+}

@@ -1,0 +1,216 @@
+import type { Language } from '../languages/language';
+import { articleStory, isSummaryThin, type ArticleText, type StoryWish } from './articleStory';
+
+const whatItIs = 'Alder is a town in Kent, England.';
+const census = 'The population was 4,100 at the 2021 census.';
+const founding = 'Alder was founded by Flemish weavers in the 12th century.';
+const food = 'Alder has a cheese festival beside its lighthouse each May.';
+const drama = 'Pirates besieged the town from the cliffs for a winter.';
+const oddity = 'Alder has the nickname Goosetown, after a very curious lawsuit.';
+const body = [
+  whatItIs,
+  census,
+  '== History ==',
+  founding,
+  drama,
+  '== Culture ==',
+  food,
+  oddity,
+].join('\n');
+
+const firstVisit: StoryWish = { taste: 'companion', maxWords: 75, alreadyTold: [] };
+
+function alder(text: Partial<ArticleText> = {}): ArticleText {
+  return {
+    language: 'en',
+    title: 'Alder, Kent',
+    summary: `${whatItIs} ${census}`,
+    body: null,
+    ...text,
+  };
+}
+
+function factsOf(text: Partial<ArticleText>, wish: Partial<StoryWish> = {}) {
+  return articleStory(alder(text), { ...firstVisit, ...wish })?.facts ?? null;
+}
+
+describe('a first visit', () => {
+  test('says what the place is, then three facts in the order of the article', () => {
+    expect(factsOf({ body })).toEqual([whatItIs, founding, drama, food]);
+  });
+
+  test.each([
+    ['historian', founding],
+    ['companion', food],
+    ['storyteller', drama],
+    ['wit', oddity],
+  ] as const)('with time for one fact, the %s tells its own kind', (taste, fact) => {
+    expect(factsOf({ body }, { taste, maxWords: 20 })).toEqual([whatItIs, fact]);
+  });
+
+  test('tells of the founding before a third sight', () => {
+    const sights =
+      'Alder has a moated castle.\nAlder has a wooden church.\nAlder has a toy museum.';
+
+    expect(factsOf({ body: `${sights}\nAlder was founded in 1850.` })).toContain(
+      'Alder was founded in 1850.',
+    );
+  });
+
+  test('tells a fact once when the body repeats it with brackets', () => {
+    const again = founding.replace('weavers', 'weavers (wevers)');
+
+    expect(factsOf({ summary: `${whatItIs} ${founding}`, body: `${whatItIs} ${again}` })).toEqual([
+      whatItIs,
+      founding,
+    ]);
+  });
+
+  test('puts an "It" where it can only mean the town', () => {
+    const history =
+      '== Sights ==\nThe abbey of St. Bee is a gothic landmark.\n== History ==\nIt was founded in 1850.';
+
+    expect(factsOf({ body: history })?.slice(0, 2)).toEqual([whatItIs, 'It was founded in 1850.']);
+  });
+
+  test('looks past a hatnote for what the place is', () => {
+    const summary = `This article is about the town.\n${whatItIs} ${founding}`;
+
+    expect(factsOf({ summary })).toEqual([whatItIs, founding]);
+  });
+
+  test('is only what the place is, when that takes 80 characters', () => {
+    const summary =
+      'Alder is a commune in the Haut-Rhin department in Grand Est in north-eastern France.';
+
+    expect(factsOf({ summary })).toEqual([summary]);
+  });
+
+  test.each([
+    ['a short definition and a census', `${whatItIs} ${census}`],
+    ['a list of namesakes', `Alder may refer to:\n${whatItIs}\n${founding}`],
+    ['nothing', ''],
+  ])('has no story when the article holds %s', (_, summary) => {
+    expect(factsOf({ summary })).toBeNull();
+  });
+
+  test.each(['Biel/Bienne', "'s-Hertogenbosch", "St. Mary's"])(
+    'keeps the name %s whole',
+    (title) => {
+      const facts = [whatItIs, founding].map((sentence) => sentence.replace('Alder', title));
+
+      expect(factsOf({ title, summary: facts.join(' ') })).toEqual(facts);
+    },
+  );
+
+  test.each<[Language, string, string, string]>([
+    [
+      'de',
+      'Alder ist eine Stadt in Hessen.',
+      'Sie hat 900 Einwohner.',
+      'Die Kirche St. Anna stammt aus dem 12. Jahrhundert.',
+    ],
+    [
+      'fr',
+      'Alder est une commune du Jura.',
+      'Ses habitants sont les Aldérois.',
+      'Le village est célèbre pour son château et ses vins.',
+    ],
+    [
+      'es',
+      'Alder es un municipio de Soria.',
+      'Tiene 90 habitantes.',
+      'Su fundación se remonta a los pastores del siglo XI.',
+    ],
+    [
+      'it',
+      'Alder è un comune del Molise.',
+      'Conta 900 abitanti.',
+      'Il borgo è noto per il castello e per i suoi tartufi.',
+    ],
+    [
+      'pt',
+      'Alder é uma vila do Minho.',
+      'Tem 900 habitantes.',
+      'A vila é conhecida pelo seu castelo e pelo vinho verde.',
+    ],
+    [
+      'nl',
+      'Alder is een dorp in Drenthe.',
+      'Het telt 800 inwoners.',
+      'Het dorp is bekend om zijn molen uit de zestiende eeuw.',
+    ],
+    [
+      'ja',
+      '霧野町は、長野県の北部にある町。',
+      '人口は900人。',
+      '江戸時代には街道の宿場町として栄えた。',
+    ],
+    [
+      'zh',
+      '雾野镇是浙江省南部的一个镇。',
+      '人口900人。',
+      '该镇以明代的石桥和每年春天采摘的茶叶闻名。',
+    ],
+    [
+      'ko',
+      '안개면은 강원도 북부에 있는 면이다.',
+      '인구는 900명이다.',
+      '신라 시대에 창건된 사찰과 온천으로 유명하다.',
+    ],
+  ])('in %s leaves out the census and keeps the story', (language, definition, filler, fact) => {
+    expect(factsOf({ language, summary: `${definition} ${filler} ${fact}` })).toEqual([
+      definition,
+      fact,
+    ]);
+  });
+});
+
+describe('a return visit', () => {
+  test('leaves out what the place is, and goes on to what is untold, however short', () => {
+    expect(factsOf({ body }, { alreadyTold: [whatItIs, founding, drama, food] })).toEqual([oddity]);
+  });
+
+  test('has no story once everything is told', () => {
+    expect(
+      factsOf({ body }, { alreadyTold: [whatItIs, founding, drama, food, oddity] }),
+    ).toBeNull();
+  });
+
+  test('does not tell the same event in other words', () => {
+    const retold = 'Settlers from Ohio founded the town beside a ford in 1850.';
+
+    expect(factsOf({ body: retold }, { alreadyTold: ['Alder was founded in 1850.'] })).toBeNull();
+  });
+
+  test('has no story when only a slight fact is left', () => {
+    expect(factsOf({ body: 'Alder lies on a river.' }, { alreadyTold: [whatItIs] })).toBeNull();
+  });
+});
+
+describe('a summary', () => {
+  const rich = alder({ summary: `${whatItIs} ${founding} ${food}` });
+
+  test('with two good facts is not thin', () => {
+    expect(isSummaryThin(rich, firstVisit)).toBe(false);
+  });
+
+  test('with one good fact is thin', () => {
+    expect(isSummaryThin(alder({ summary: `${whatItIs} ${census} ${food}` }), firstVisit)).toBe(
+      true,
+    );
+  });
+
+  test('becomes thin once its facts are told', () => {
+    expect(isSummaryThin(rich, { ...firstVisit, alreadyTold: [founding] })).toBe(true);
+  });
+});
+
+test.each(['(', ')', '( ', '.', ' ', '=', '1', '1,', 'A. ', '\n', '「'])(
+  'a megabyte of %j is read to the end and gives no story',
+  (piece) => {
+    const text = ''.padEnd(1_000_000, piece);
+
+    expect(factsOf({ summary: text, body: text })).toBeNull();
+  },
+);
