@@ -9,6 +9,7 @@ import type { Town } from './town';
 export interface ArticleSentence {
   /** Without its brackets, but not yet checked for the ear. */
   text: string;
+  language: Language;
   cues: FoundCues;
   section: Section['kind'] | 'summary';
   opensParagraph: boolean;
@@ -44,6 +45,7 @@ function sectionSentences(section: Section, town: Town): ArticleSentence[] {
       const cues = findCues(text, town);
       const sentence = {
         text,
+        language: town.language,
         cues,
         section: section.kind,
         opensParagraph: index === 0,

@@ -19,6 +19,7 @@ test.each<[string, Language, string]>([
   ['a recent disaster', 'en', 'An earthquake destroyed the church in 2009.'],
   ['a dangling "he"', 'en', 'In 1820 he founded the brewery.'],
   ['a dangling "this"', 'en', 'This made the castle famous.'],
+  ['an "it" that is a sight', 'en', 'It is the largest church in Alder.'],
   ['a dangling "later"', 'en', 'The abbey was later a brewery.'],
   ['a dangling "the building"', 'en', 'The building is a baroque landmark.'],
   ['a dangling "dort"', 'de', 'Im 12. Jahrhundert stand dort eine Burg.'],
@@ -37,6 +38,11 @@ test.each<[string, Language, string]>([
   ['a fire of long ago', 'en', 'A great fire destroyed the town in 1666.'],
   ['"this town"', 'fr', 'Cette ville est célèbre pour son nougat.'],
   ['a colon after a verb', 'en', 'Alder has one sight: a castle.'],
+  [
+    'an unlisted verb',
+    'nl',
+    'In de 13e eeuw bouwden monniken uit het verre zuiden een klooster op de hoge oever bij Alder.',
+  ],
   ['simplified Chinese', 'zh', '该镇以灯笼闻名。'],
   ['traditional Chinese', 'zh', '該鎮以燈籠聞名。'],
 ])('a sentence with %s is told (%s)', (_, language, sentence) => {
@@ -100,6 +106,12 @@ test('a sentence under a heading that promises sights outranks its like elsewher
   const body = '== Economy ==\nAlder has a museum.\n== Sights ==\nAlder has a castle.';
 
   expect(worthTelling(body)).toEqual(['Alder has a castle.', 'Alder has a museum.']);
+});
+
+test('a short sentence outranks a long one on the same theme', () => {
+  const long = `Alder has a museum ${'of very small things '.repeat(8)}in a shed.`;
+
+  expect(worthTelling(`${long}\nAlder has a castle.`)).toEqual(['Alder has a castle.', long]);
 });
 
 test('the last section of a very long article is still read', () => {

@@ -1,6 +1,7 @@
 import type { Themes } from '../languages/vocabulary/vocabulary';
 import type { PresetId } from '../personas/presets';
 import { borrowsSubject, type ArticleSentence } from './articleSentences';
+import { spokenWords } from './length';
 import { standsAlone } from './standsAlone';
 import { yearsIn } from './years';
 
@@ -35,13 +36,20 @@ const TASTE_POINTS: Record<PresetId, Partial<Record<Theme, number>>> = {
 };
 
 const BONUS = { mentionsTown: 2, summaryOrStorySection: 1.5, opensParagraph: 1 };
-const PENALTY = { midParagraphAside: 1.25, dullWord: 0.75, extraNumber: 0.75, extraComma: 0.5 };
+const PENALTY = {
+  midParagraphAside: 1.25,
+  dullWord: 0.75,
+  extraNumber: 0.75,
+  extraComma: 0.5,
+  extraWord: 0.1,
+};
 
 const GOOD_POINTS = 2;
 const PASSABLE_POINTS = 1;
 const LIVING_MEMORY_YEAR = 1900;
 const EASY_NUMBERS = 2;
 const EASY_COMMAS = 3;
+const EASY_WORDS = 25;
 
 /** The sentences worth telling, best first. Taste changes their order, never which ones qualify. */
 export function rankSentences(sentences: ArticleSentence[], taste: PresetId): RankedSentence[] {
@@ -57,7 +65,7 @@ export function rankSentences(sentences: ArticleSentence[], taste: PresetId): Ra
       sentence,
       themes: themesOf(sentence),
       isGood: worth >= GOOD_POINTS,
-      points: worth + prominence(sentence) + appeal(sentence, taste),
+      points: worth + prominence(sentence) + appeal(sentence, taste) - wordiness(sentence),
     }))
     .sort((a, b) => Number(b.isGood) - Number(a.isGood) || b.points - a.points);
 }
@@ -106,6 +114,11 @@ function prominence(sentence: ArticleSentence): number {
     (sentence.opensParagraph ? BONUS.opensParagraph : 0) +
     (sentence.section === 'plain' ? 0 : BONUS.summaryOrStorySection)
   );
+}
+
+/** A long sentence is hard to follow at the wheel, and leaves no time for another. */
+function wordiness({ text, language }: ArticleSentence): number {
+  return Math.max(0, spokenWords(text, language) - EASY_WORDS) * PENALTY.extraWord;
 }
 
 function appeal(sentence: ArticleSentence, taste: PresetId): number {

@@ -26,6 +26,12 @@ export function joinSentences(sentences: string[], language: Language): string {
   return sentences.join(language === 'ja' || language === 'zh' ? '' : ' ');
 }
 
+/** Whether its first word is a "The", an "In" or the like. */
+export function startsLikeSentence(text: string, language: Language): boolean {
+  const [firstWord = ''] = text.trim().split(' ', 1);
+  return isListed(firstWord, VOCABULARIES[language].fullStops?.sentenceStarters ?? '');
+}
+
 function endsSentence(before: string, stop: string, after: string, language: Language): boolean {
   if (stop === '\n') return true;
   if (/[。！？]/.test(stop)) return !/[」』）]$/.test(stop);
@@ -41,7 +47,7 @@ function endsSentence(before: string, stop: string, after: string, language: Lan
     isInitial(word, before) ||
     fullStops.ordinal?.test(word) ||
     isListed(word, fullStops.abbreviations);
-  return !isInDoubt || isListed(after.trim().split(' ')[0] ?? '', fullStops.sentenceStarters);
+  return !isInDoubt || startsLikeSentence(after, language);
 }
 
 /** Removing a footnote mark can take the space with it: "in France.The town". */

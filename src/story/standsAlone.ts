@@ -1,10 +1,12 @@
 import { borrowsSubject, type ArticleSentence } from './articleSentences';
 import { comesEarly } from './cues';
+import { startsLikeSentence } from './sentences';
 
 const WHOLE_START = /^[^a-zß-ÿ,.;:、，・•*–—-]/;
 const WHOLE_END = /[^.][.!。！]\s?["”“»]?$/;
 // As in "1642: the castle burns" or "Old mill – built in 1750".
 const LABEL = /^[^:：]{0,40}(?=[:：])|^[^–—]{0,30}(?=\s[–—-]\s[^–—]*$)/;
+const LONG_LINE_CHARACTERS = 90;
 // This far into a sentence, a reference is nearly always to the sentence's own first part.
 const OWN_CONTEXT_CHARACTERS = 100;
 
@@ -16,8 +18,11 @@ export function standsAlone(sentence: ArticleSentence): boolean {
 }
 
 function dangles(sentence: ArticleSentence): boolean {
-  const { danglingOpener, earlyReference, backReference, town, sameSubject } = sentence.cues;
-  if (borrowsSubject(sentence) && !sentence.followsTown) return true;
+  const { danglingOpener, earlyReference, backReference, town, sameSubject, sights } =
+    sentence.cues;
+  // "It is the largest church in Alder" is not about Alder, whatever came before.
+  const isAboutASight = sights && town && sentence.section !== 'summary';
+  if (borrowsSubject(sentence) && (!sentence.followsTown || isAboutASight)) return true;
 
   // "This" points back, but "this town" does not.
   const meansTown = (position: number) =>
@@ -31,11 +36,13 @@ function dangles(sentence: ArticleSentence): boolean {
 }
 
 /** Plain text drops a list's bullets, so an item looks like a paragraph that lacks a verb. */
-function isListItem({ text, cues, section, opensParagraph }: ArticleSentence): boolean {
+function isListItem({ text, language, cues, section, opensParagraph }: ArticleSentence): boolean {
   const verbAt = cues.verb?.[0] ?? Infinity;
   const label = LABEL.exec(text)?.[0];
   if (label !== undefined) return verbAt >= label.replace(/\d+/g, '#').length;
-  return opensParagraph && section !== 'summary' && !cues.verb;
+  if (!opensParagraph || section === 'summary' || cues.verb) return false;
+  // No list of verbs is complete, so a long line that starts like prose passes as prose.
+  return text.length < LONG_LINE_CHARACTERS || !startsLikeSentence(text, language);
 }
 
 function isWhole({ text, cues }: ArticleSentence): boolean {

@@ -62,7 +62,7 @@ export const es: Vocabulary = {
       en cambio, en cuanto, otro, otra, otros, otras, ambos, ambas, allí, son, fueron, eran,
       el edificio, el templo, la obra, la empresa, la familia, el museo, lo que, en todo caso,
       en cualquier caso, de todos modos, por su parte, aun así, igualmente, por último,
-      del mismo modo`,
+      del mismo modo, el asedio, la batalla fue, poco después`,
     earlyReference: `ellos, ellas, él, le, les, suyo*, este, su hijo, su muerte, entonces,
       posteriormente, más tarde`,
     backReference: `esta, estos, estas, esto, éste, ésta, éstos, éstas, ese, esa, esos, esas, eso,
@@ -85,14 +85,17 @@ export const es: Vocabulary = {
     abbreviations: `sr, sra, dr, dra, dña, sta, sto, st, fr, gral, cnel, lic, ing, av, avda, etc,
       aprox, hab, núm, pág, ss, ee, uu`,
     sentenceStarters: `el, la, los, las, en, es, se, su, un, una, este, esta, con, por, tras,
-      desde, fue`,
+      desde, fue, durante, según, hasta`,
   },
   units: { km: 'kilómetros', m: 'metros', cm: 'centímetros' },
-  connective: /^(?:Además|Asimismo|En (?:todo|cualquier) caso|Por otro lado|Por otra parte), /,
+  connective:
+    /^(?:Además|No obstante|Sin embargo|Asimismo|En (?:todo|cualquier) caso|Por otro lado|Por otra parte), /,
   fillerClause: /, quedando (?:\S+ ){0,2}(?:integrad|encuadrad)[^.]*?(?=, denominándose|\.$)/g,
   definition: {
     verb: / (?:es|fue|era|son) /,
-    asides: [/(?<!población) de (?:unos |más de )?\d[\d\s.,]{0,12}habitantes/],
+    asides: [
+      /(?<!con una población|tiene una población) de (?:unos |más de )?\d[\d\s.,]{0,12}habitantes/,
+    ],
     tail: /;|,? (?:y (?:es|cuenta|tiene|pertenece|forma|(?:la )?(?:cabecera|capital|sede))|que|cuy[ao]|con (?:una|unos|\d\S*)|(?:(?<!est[áa] |encuentra )(?:situad|ubicad)[ao] |(?<=, ))a (?:unos )?[\d,]+\s(?:km|kilómetros)) |, (?:situad[ao]|ubicad[ao]|perteneciente|cabecera|capital|(?:en la )?comunidad|comarca|partido) /g,
   },
 };

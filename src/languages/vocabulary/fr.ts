@@ -81,7 +81,7 @@ export const fr: Vocabulary = {
   fullStops: {
     abbreviations: `st, ste, mm, mme, mgr, dr, av, apr, ap, env, etc, cf, hab, vol, no, bd`,
     sentenceStarters: `le, la, les, il, elle, en, un, une, ce, cette, au, dans, son, sa, ses, on,
-      depuis`,
+      depuis, pendant, après, selon`,
   },
   units: { km: 'kilomètres', m: 'mètres', cm: 'centimètres', ha: 'hectares' },
   connective: /^(?:De plus|En outre|Par ailleurs), /,

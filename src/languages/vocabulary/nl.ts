@@ -35,7 +35,7 @@ export const nl: Vocabulary = {
       samenvoeging, opgeheven, *verkiezing*, gemeenteraad, burgemeester*, wethouder*, zetels,
       postcode*, *klimaat, *temperatuur, neerslag, bus, bussen, buslijn*, dienstregeling,
       stadsregio, samenwerkings*, agglomeratie, grenst, procent, *herindeling*, gemeentewapen,
-      stedenband, van de bevolking`,
+      stedenband, van de bevolking, wapenschild, woonkernen`,
     dull: `bestuurlijk*, deelgemeente*, zelfstandige gemeente, arrondissement, kanton, district,
       hoofdplaats, gemeentehuis, deel uit, # km, kilometer, ten noord*, ten zuid*, ten oosten,
       ten westen, *snelweg*, rijksweg, station, luchthaven, *school, scholen, *club, *vereniging*,
@@ -76,7 +76,8 @@ export const nl: Vocabulary = {
   fullStops: {
     abbreviations: `st, dr, mr, ir, ds, prof, mgr, jhr, ca, bijv, bv, resp, enz, etc, nr, chr, zgn,
       evt, incl, ong, nl`,
-    sentenceStarters: `de, het, een, in, op, er, dit, deze, hij, ze, na, sinds, tot, ook`,
+    sentenceStarters: `de, het, een, in, op, er, dit, deze, hij, ze, na, sinds, tot, ook, tijdens,
+      vanaf, rond, door`,
   },
   units: { km: 'kilometer', m: 'meter', cm: 'centimeter', ha: 'hectare' },
   definition: {

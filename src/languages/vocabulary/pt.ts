@@ -61,7 +61,8 @@ export const pt: Vocabulary = {
     danglingOpener: `assim, depois, então, mais tarde, posteriormente, logo, mas, e, também,
       finalmente, por outro, por fim, outro, outra, outros, outras, ambos, lá, ali, aí, são eles,
       foram, eram, o edifício, o prédio, a obra, a empresa, a família, o museu`,
-    earlyReference: `eles, elas, lhe, lhes, dele, dela, deles, delas, sua morte, então, mais tarde`,
+    earlyReference: `eles, elas, lhe, lhes, dele, dela, deles, delas, sua morte, então, mais tarde,
+      depois, durante seu`,
     backReference: `ele, este, esta, estes, estas, isto, isso, disso, esse*, essa*, deste*, desta,
       destas, desse*, dessa*, neste*, nesta*, nesse*, nessa*, naquel*, daquel*, porém, contudo,
       no entanto, entretanto, todavia, portanto, mesmo ano, mesma época, anos depois,
@@ -82,15 +83,15 @@ export const pt: Vocabulary = {
     abbreviations: `sr, sra, dr, dra, sta, sto, st, pe, fr, prof, cel, gen, cap, ten, mal, eng, av,
       séc, sec, etc, aprox, hab, pág`,
     sentenceStarters: `o, a, os, as, em, no, na, é, um, uma, este, esta, com, por, foi, sua, seu,
-      desde`,
+      desde, durante, após`,
   },
   units: { km: 'quilômetros', m: 'metros', cm: 'centímetros', ha: 'hectares' },
-  connective: /^Além disso, /,
+  connective: /^(?:Além disso|No entanto), /,
   definition: {
     verb: / (?:é|foi|era|são) /,
     asides: [
       /(?<!população|estimada| é| era),? (?:de|com) (?:cerca de |mais de )?\d[\d\s.]{0,12}(?:mil )?habitantes(?! e )/,
     ],
-    tail: /;|,? (?:e (?:é|tem|possui|faz|sua|(?:a )?(?:sede|capital))|de área|que|cuj[ao]|com (?:uma|cerca|população|área|aproximadamente|\d\S*)|(?:(?:situad|localizad)[ao] |(?<=, ))a (?:cerca de |aproximadamente )?[\d,]+\s(?:km|quil[óô]metros)) |, (?:situad[ao]|localizad[ao]|pertencente|sede|capital|sendo|constituindo|ou seja,|distante|na [Mm]\w+rregião|na [Rr]egião|a (?:segunda|terceira|mais)) /g,
+    tail: /;|,? (?:e (?:é|tem|possui|faz|sua|(?:a )?(?:sede|capital))|de área|localizad[ao] na [Mm]\w+rregião|que|cuj[ao]|com (?:uma|cerca|população|área|aproximadamente|\d\S*)|(?:(?:situad|localizad)[ao] |(?<=, ))a (?:cerca de |aproximadamente )?[\d,]+\s(?:km|quil[óô]metros)) |, (?:situad[ao]|localizad[ao]|pertencente|sede|capital|sendo|constituindo|ou seja,|distante|(?:na )?[Mm]\w+rregião|na [Rr]egião|a (?:segunda|terceira|mais)) /g,
   },
 };

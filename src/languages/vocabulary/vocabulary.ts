@@ -63,7 +63,7 @@ export interface Vocabulary {
   /** Left out where no full stop after a word of the language is in doubt. */
   fullStops?: {
     abbreviations: Terms;
-    /** Words that show that a sentence did end at an abbreviation or an initial. */
+    /** Common first words. After an abbreviation, one shows that the sentence did end. */
     sentenceStarters: Terms;
     ordinal?: RegExp;
   };
