@@ -48,6 +48,14 @@ describe('a first visit', () => {
     expect(factsOf({ body }, { taste, maxWords: 20 })).toEqual([whatItIs, fact]);
   });
 
+  test('has room for a slight fact only when it suits the persona', () => {
+    const landscape = 'Alder lies on a river.';
+    const text = { body: ['== History ==', founding, food, oddity, landscape].join('\n') };
+
+    expect(factsOf(text, { taste: 'storyteller' })).toContain(landscape);
+    expect(factsOf(text, { taste: 'historian' })).not.toContain(landscape);
+  });
+
   test('tells of the founding before a third sight', () => {
     const sights =
       'Alder has a moated castle.\nAlder has a wooden church.\nAlder has a toy museum.';
@@ -193,6 +201,10 @@ describe('a summary', () => {
 
   test('with two good facts is not thin', () => {
     expect(isSummaryThin(rich, firstVisit)).toBe(false);
+  });
+
+  test('with two good facts is not thin when there is time for only one', () => {
+    expect(isSummaryThin(rich, { ...firstVisit, maxWords: 20 })).toBe(false);
   });
 
   test('with one good fact is thin', () => {

@@ -60,7 +60,8 @@ export function articleStory(article: ArticleText, wish: StoryWish): ArticleStor
 
 /** Whether the article's body is worth a request. */
 export function isSummaryThin(article: ArticleText, wish: StoryWish): boolean {
-  const draft = draftStory({ ...article, body: null }, wish);
+  // Two good facts count even when they are too long to share one story.
+  const draft = draftStory({ ...article, body: null }, { ...wish, maxWords: 2 * wish.maxWords });
   if (!draft) return false;
   return draft.facts.filter(({ isGood }) => isGood).length < GOOD_FACTS_IN_A_RICH_SUMMARY;
 }

@@ -41,7 +41,10 @@ export function chooseFacts(ranking: RankedSentence[], { town, known, fits }: Li
   const isNewTheme = (theme: Theme) => !facts.some(({ themes }) => themes.includes(theme));
 
   // Variety comes first, or a story would be three churches.
-  fillUpTo(MAX_FACTS, ({ isGood, themes }) => isGood && themes.some(isNewTheme));
+  fillUpTo(
+    MAX_FACTS,
+    ({ isGood, suitsTaste, themes }) => (isGood || suitsTaste) && themes.some(isNewTheme),
+  );
   fillUpTo(MAX_FACTS, ({ isGood }) => isGood);
   fillUpTo(MAX_FACTS_WITH_A_WEAK_ONE, () => true);
   return facts;

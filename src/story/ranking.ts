@@ -12,6 +12,7 @@ export interface RankedSentence {
   themes: Theme[];
   /** Worth a story of its own. The others only round one out. */
   isGood: boolean;
+  suitsTaste: boolean;
 }
 
 const THEME_POINTS: Record<Theme, number> = {
@@ -19,6 +20,7 @@ const THEME_POINTS: Record<Theme, number> = {
   name: 3,
   founding: 3.5,
   sights: 3,
+  century: 3,
   history: 2.5,
   drama: 2,
   food: 2,
@@ -29,7 +31,7 @@ const THEME_POINTS: Record<Theme, number> = {
 const THEMES = Object.keys(THEME_POINTS) as Theme[];
 
 const TASTE_POINTS: Record<PresetId, Partial<Record<Theme, number>>> = {
-  historian: { founding: 4, history: 2.5, name: 1.5 },
+  historian: { founding: 4, century: 2, history: 2, name: 1 },
   companion: { food: 4, sights: 3, fame: 1.5 },
   storyteller: { drama: 4.5, landscape: 3.5 },
   wit: { oddity: 6, name: 2.5 },
@@ -65,9 +67,10 @@ export function rankSentences(sentences: ArticleSentence[], taste: PresetId): Ra
       sentence,
       themes: themesOf(sentence),
       isGood: worth >= GOOD_POINTS,
+      suitsTaste: appeal(sentence, taste) > 0,
       points: worth + prominence(sentence) + appeal(sentence, taste) - wordiness(sentence),
     }))
-    .sort((a, b) => Number(b.isGood) - Number(a.isGood) || b.points - a.points);
+    .sort((a, b) => b.points - a.points);
 }
 
 function themesOf({ cues }: ArticleSentence): Theme[] {

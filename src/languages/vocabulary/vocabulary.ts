@@ -10,6 +10,7 @@ export interface Themes {
   fame: Terms;
   name: Terms;
   founding: Terms;
+  century: Terms;
   history: Terms;
   drama: Terms;
   sights: Terms;
