@@ -1,4 +1,5 @@
-const ES_MODULES = 'kdbush|geokdbush|tinyqueue|quick-lru|p-limit|yocto-queue';
+const ES_MODULES =
+  'kdbush|geokdbush|tinyqueue|quick-lru|p-limit|yocto-queue|fast-check|pure-rand|htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities';
 
 module.exports = {
   projects: [

@@ -49,7 +49,7 @@ export class Drive {
 
   private async fetchAhead(course: Course): Promise<void> {
     const { fetchAhead, drafts, track } = this.parts;
-    const road = track.generalCourse;
+    const { road } = track;
     if (this.status !== 'guiding' || drafts.isWriting) return;
     if (road && isDriving(road) && isDriving(course)) await fetchAhead.follow(road);
   }

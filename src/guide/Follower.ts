@@ -33,11 +33,14 @@ export class Follower {
   }
 
   private async sampleIfDue(course: Course, drive: Drive | null): Promise<void> {
-    if (!isSample(course.fix, this.lastSample)) return;
+    const msUntilGapOpens = drive?.announcer.msUntilGapOpens ?? 0;
+    const isLookupDue = this.whereabouts.mayLookUp && isLookupWorthwhile(msUntilGapOpens);
+    // A lookup's moment does not wait for the next sample, which can be half a minute off.
+    if (!isLookupDue && !isSample(course.fix, this.lastSample)) return;
+
     this.lastSample = course.fix;
     const aim = aimFrom(course);
-    const wantsLookup = !drive || isLookupWorthwhile(drive.announcer.msUntilGapOpens);
-    await this.whereabouts.moveTo(course, wantsLookup ? aim : null);
+    await this.whereabouts.moveTo(course, isLookupDue ? aim : null);
     await drive?.onSample(aim, course);
   }
 }

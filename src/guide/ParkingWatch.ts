@@ -1,14 +1,19 @@
-import { distanceKm, type Point } from '../places/geo';
+import { distanceKm } from '../places/geo';
+import type { Fix } from '../places/location';
 import { MINUTE_MS } from '../time/clock';
 import type { Deadlines } from '../time/Deadlines';
 
 export const PARKED_MINUTES = 45;
-// Further than the fixes of a parked car wander.
-const MOVED_KM = 0.25;
+const MOVED_M = 100;
+
+/** The fixes of a parked car wander, the more so the less accurate they are. */
+function hasMoved(from: Fix, to: Fix): boolean {
+  return distanceKm(from, to) * 1000 > MOVED_M + (from.accuracyM ?? 0) + (to.accuracyM ?? 0);
+}
 
 /** Calls back once the car has not moved for a long time, so that location is not left on. */
 export class ParkingWatch {
-  private spot: Point | null = null;
+  private spot: Fix | null = null;
   private cancelWait = () => {};
 
   constructor(
@@ -18,9 +23,9 @@ export class ParkingWatch {
     this.restart();
   }
 
-  note(position: Point): void {
-    if (this.spot && distanceKm(this.spot, position) < MOVED_KM) return;
-    this.spot = position;
+  note(fix: Fix): void {
+    if (this.spot && !hasMoved(this.spot, fix)) return;
+    this.spot = fix;
     this.restart();
   }
 

@@ -62,11 +62,15 @@ export class Whereabouts {
     return ahead.find(({ place }) => placeId(place) !== here) ?? null;
   }
 
+  get mayLookUp(): boolean {
+    return this.parts.lookup.isAllowed;
+  }
+
   /** Moves to a new sample, asking the geocoder about `aim` if it may be asked. */
   async moveTo(course: Course, aim: Aim | null): Promise<void> {
     const { lookup, settings } = this.parts;
     this.latestCourse = course;
-    if (aim && lookup.isAllowed) {
+    if (aim && this.mayLookUp) {
       this.lookingUp = lookup
         .townAt(aim.point, settings.values.language)
         .then((town) => runInAction(() => (this.geocoded = town && { ...aim, town })));

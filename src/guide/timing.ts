@@ -7,14 +7,20 @@ import { MINUTE_MS, SECOND_MS } from '../time/clock';
 // Which town is due, and when. With one lookup a minute, the rule is: save the lookup for when a
 // story may start, aim it at where the car will be by then, and check that the car is going there.
 
-/** Time to look a town up, write its story and begin to speak. */
-const LEAD_MS = 10 * SECOND_MS;
+/** About what it takes to look a town up and write its story. */
+const PREPARING_MS = 5 * SECOND_MS;
+/** By then the story is under way. */
+const AIM_AHEAD_MS = 12 * SECOND_MS;
+/** In a bend a straight line soon leaves the road, and borders often run beside roads. */
+const AIM_AHEAD_IN_BEND_MS = 5 * SECOND_MS;
 const CONFIRM_AFTER_MS = 3 * SECOND_MS;
-const ON_COURSE_KM = 0.1;
+const THERE_KM = 0.1;
+/** Allows for braking and gentle bends. */
+const ON_COURSE_KM = 0.2;
 
-/** Where the car was expected to be, as judged from one sample. */
+/** Where the car was expected to be, as judged from one fix. */
 export interface Aim {
-  sampledAt: number;
+  takenAt: number;
   expectedAt: number;
   point: Point;
 }
@@ -26,25 +32,26 @@ export interface Proposal extends Aim {
 
 /** A lookup is spent now unless that would leave none for when the gap opens. */
 export function isLookupWorthwhile(msUntilGapOpens: number): boolean {
-  return msUntilGapOpens <= LEAD_MS || msUntilGapOpens >= LOOKUP_INTERVAL_MS + LEAD_MS;
+  return msUntilGapOpens <= PREPARING_MS || msUntilGapOpens >= LOOKUP_INTERVAL_MS + PREPARING_MS;
 }
 
 export function aimFrom(course: Course): Aim {
-  const { from, fix } = course;
+  const { from, fix, isInBend } = course;
+  const aheadMs = isInBend ? AIM_AHEAD_IN_BEND_MS : AIM_AHEAD_MS;
   // Where fixes are sparse, nothing can be confirmed before the next one.
   const msToNextFix = Math.min(fix.time - from.time, MINUTE_MS);
-  const expectedAt = fix.time + Math.max(LEAD_MS, msToNextFix);
-  return { sampledAt: fix.time, expectedAt, point: positionAt(course, expectedAt) };
+  const expectedAt = fix.time + Math.max(aheadMs, msToNextFix);
+  return { takenAt: fix.time, expectedAt, point: positionAt(course, expectedAt) };
 }
 
 /** What to do about a town that has not been told, now that the car is on this course. */
 export function nextStep(aim: Aim, course: Course, msUntilGapOpens: number) {
   const { fix } = course;
-  const isThere = distanceKm(fix, aim.point) <= ON_COURSE_KM;
-  const isAboutTime = Math.abs(fix.time - aim.expectedAt) <= LEAD_MS;
-  if (msUntilGapOpens > LEAD_MS || !(isThere || isAboutTime)) return 'wait';
+  const isThere = distanceKm(fix, aim.point) <= THERE_KM;
+  const isAboutTime = Math.abs(fix.time - aim.expectedAt) <= AIM_AHEAD_MS;
+  if (msUntilGapOpens > PREPARING_MS || !(isThere || isAboutTime)) return 'wait';
 
   const isOnCourse = distanceKm(positionAt(course, aim.expectedAt), aim.point) <= ON_COURSE_KM;
-  const isConfirmed = fix.time - aim.sampledAt >= CONFIRM_AFTER_MS && (isThere || isOnCourse);
+  const isConfirmed = fix.time - aim.takenAt >= CONFIRM_AFTER_MS && (isThere || isOnCourse);
   return isConfirmed && msUntilGapOpens <= 0 ? 'tell' : 'prepare';
 }

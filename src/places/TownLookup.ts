@@ -23,7 +23,6 @@ export const LOOKUP_INTERVAL_MS = MINUTE_MS;
 const LOOKUP_TIMEOUT_MS = 5 * SECOND_MS;
 /** How far from its centre a large municipality still has roads. */
 export const TOWN_RADIUS_KM = 25;
-const NEIGHBOURS_TO_AGREE = 5;
 
 interface Parts {
   geocoder: ReverseGeocoder;
@@ -55,7 +54,8 @@ export class TownLookup {
     const { city: name, country } = address;
     const neighbours = places.within({ lat, lon }, TOWN_RADIUS_KM).map(({ place }) => place);
     const place = namesake(name, neighbours);
-    const region = place ? place.region : sharedRegion(neighbours.slice(0, NEIGHBOURS_TO_AGREE));
+    // A neighbour may lie across a border, so only the town's own region is trusted.
+    const region = place?.region ?? null;
     return { relation: 'in', name, language, lat, lon, region, country, place };
   }
 }
@@ -63,9 +63,4 @@ export class TownLookup {
 function namesake(name: string, places: Place[]): Place | null {
   const wanted = bareName(name);
   return places.find((place) => namesOf(place).some((own) => bareName(own) === wanted)) ?? null;
-}
-
-/** Near a border the neighbours disagree, and no region is better than a wrong one. */
-function sharedRegion([first, ...others]: Place[]): string | null {
-  return first && others.every(({ region }) => region === first.region) ? first.region : null;
 }

@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS, type Clock } from '../time/clock';
-import { speedKmh, type Course } from './course';
+import { speedKmh, type Course, type Leg } from './course';
+import { bearing } from './geo';
 import type { Fix } from './location';
 
 const MAX_AGE_MS = 30 * SECOND_MS;
@@ -9,6 +10,9 @@ const MAX_SPEED_KMH = 350;
 const MEMORY_MS = 3 * MINUTE_MS;
 // Long enough to even out GPS jitter, short enough to follow a bend.
 const HEADING_MS = 3 * SECOND_MS;
+// A turn of 10° within 10 s.
+const BEND_MS = 10 * SECOND_MS;
+const BEND_RADIANS = (10 * Math.PI) / 180;
 
 function isDrivable(from: Fix, fix: Fix): boolean {
   return fix.time > from.time && speedKmh({ from, fix }) <= MAX_SPEED_KMH;
@@ -47,22 +51,26 @@ export class Track {
 
   /** Where the car is heading this moment. Null while fixes are not coming. */
   get course(): Course | null {
-    return this.courseOver(HEADING_MS);
+    const [fix] = this.fixes;
+    if (!fix || this.isStale(fix)) return null;
+    const from = this.before(fix, HEADING_MS);
+    const earlier = this.before(fix, BEND_MS);
+    const turn = earlier === from ? 0 : bearing(from, fix) - bearing(earlier, from);
+    return { from, fix, isInBend: Math.cos(turn) < Math.cos(BEND_RADIANS) };
   }
 
   /** Where the road is leading, bends aside. */
-  get generalCourse(): Course | null {
-    return this.courseOver(MEMORY_MS);
+  get road(): Leg | null {
+    const [fix] = this.fixes;
+    return fix ? { from: this.before(fix, MEMORY_MS), fix } : null;
   }
 
   private isStale({ time }: Fix): boolean {
     return this.clock.now() - time > MAX_AGE_MS;
   }
 
-  private courseOver(ms: number): Course | null {
-    const [fix] = this.fixes;
-    if (!fix || this.isStale(fix)) return null;
-    const from = this.fixes.find(({ time }) => fix.time - time >= ms) ?? this.fixes.at(-1) ?? fix;
-    return { from, fix };
+  /** The fix from that long before, or else the oldest. */
+  private before(fix: Fix, ms: number): Fix {
+    return this.fixes.find(({ time }) => fix.time - time >= ms) ?? this.fixes.at(-1) ?? fix;
   }
 }

@@ -1,12 +1,12 @@
 import type { BundledPlaces } from './BundledPlaces';
 import { bearing } from './geo';
 import { reachKm, type PlaceAtDistance } from './place';
-import type { Course } from './course';
+import type { Leg } from './course';
 
 /** The places that the car would pass close by if it carried straight on, nearest first. */
 export function placesAhead(
   places: BundledPlaces,
-  { from, fix }: Course,
+  { from, fix }: Leg,
   rangeKm: number,
 ): PlaceAtDistance[] {
   const heading = bearing(from, fix);

@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type Clock } from '../time/clock';
 
 const MAX_A_MINUTE = 10;
-// Fetching ahead stops short of the limits, so that a story always finds room.
+// Fetching ahead waits while requests are this frequent, so that a story always finds room.
 const MAX_A_MINUTE_AHEAD = 4;
-const MAX_AN_HOUR_AHEAD = 50;
+const MAX_AN_HOUR_AHEAD = 60;
 const DEFAULT_RETRY_AFTER_MS = MINUTE_MS;
 
 /** How much this install may ask of Wikipedia. All installs share one rate limit there. */
