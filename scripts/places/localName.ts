@@ -1,4 +1,4 @@
-import iconv from 'iconv-lite';
+import { decode, encode } from 'iconv-lite';
 
 interface Script {
   letters: RegExp;
@@ -20,12 +20,12 @@ const SCRIPTS: Record<string, Script> = {
 };
 
 function fits(name: string, encoding: string): boolean {
-  return iconv.decode(iconv.encode(name, encoding), encoding) === name;
+  return decode(encode(name, encoding), encoding) === name;
 }
 
 /** GBK keeps the simplified characters in its upper bytes. */
 function isSimplified(name: string): boolean {
-  return iconv.encode(name, 'gbk').every((byte) => byte > 0xa0);
+  return encode(name, 'gbk').every((byte) => byte > 0xa0);
 }
 
 /** Picks the name on the town's own signs from its alternate names. */

@@ -1,5 +1,4 @@
 import { observable, runInAction } from 'mobx';
-import type { Narration } from '../narration/narration';
 import type { Settings } from '../settings/Settings';
 import { SECOND_MS, type Clock } from '../time/clock';
 import type { WikipediaApi } from '../wikipedia/WikipediaApi';
@@ -23,20 +22,20 @@ export class RelatedLinks {
 
   constructor(private readonly parts: Parts) {}
 
-  progressOf({ id }: Narration): Progress | undefined {
+  progressOf(id: string): Progress | undefined {
     return this.progress.get(id);
   }
 
-  async load(story: Narration): Promise<void> {
+  async load(id: string): Promise<void> {
     const { api, history, settings, clock } = this.parts;
-    const { id, article } = story;
-    if (!article || story.hasAllLinks || this.progressOf(story) === 'loading') return;
+    const story = [history.latest, ...history.stories].find((candidate) => candidate?.id === id);
+    if (!story?.article || story.hasAllLinks || this.progressOf(id) === 'loading') return;
     if (settings.values.mode === 'template') return;
 
     runInAction(() => this.progress.set(id, 'loading'));
     try {
       const budget = { dueAt: clock.now() + TIMEOUT_MS, signal: new AbortController().signal };
-      const links = await api.externalLinks(article.language, article.title, budget);
+      const links = await api.externalLinks(story.article.language, story.article.title, budget);
       await history.completeLinks(story, chooseLinks(links));
       runInAction(() => this.progress.delete(id));
     } catch {

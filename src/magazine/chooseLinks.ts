@@ -1,6 +1,6 @@
-import { parse } from 'tldts';
 import type { LinkItem } from '../narration/narration';
 import type { PageLink } from '../wikipedia/externalLinks';
+import { domainOf } from './links';
 
 const MAX_EXTERNAL_LINKS = 5;
 const MAX_TITLE_LENGTH = 120;
@@ -26,7 +26,7 @@ export function chooseLinks(links: PageLink[]): LinkItem[] {
   const byDomain = new Map<string, LinkItem>();
   for (const { href, text } of links) {
     const url = href.replace(/^\/\//, 'https://');
-    const { domain } = parse(url, { allowPrivateDomains: true });
+    const domain = domainOf(url);
     if (!url.startsWith('https://') || url.length > MAX_URL_LENGTH || !domain) continue;
     if (UNWANTED_DOMAINS.has(domain) || byDomain.has(domain)) continue;
 

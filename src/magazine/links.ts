@@ -1,9 +1,27 @@
+import { getDomain } from 'tldts';
 import type { Language } from '../languages/language';
 import type { LinkItem, PlaceVisit } from '../narration/narration';
 import type { Point } from '../places/geo';
 import { titleInPath, wikiOrigin } from '../wikipedia/urls';
 
 export const THEMES = ['heritage', 'food', 'views', 'nature', 'markets', 'museums'] as const;
+
+export const TEXT_LICENCE: LinkItem = {
+  kind: 'web',
+  title: 'CC BY-SA 4.0',
+  url: 'https://creativecommons.org/licenses/by-sa/4.0/',
+};
+
+export const PLACES_LICENCE: LinkItem = {
+  kind: 'web',
+  title: 'CC BY 4.0',
+  url: 'https://creativecommons.org/licenses/by/4.0/',
+};
+
+/** The registrable domain, by which two blogs on one host are two sites. */
+export function domainOf(url: string): string | undefined {
+  return getDomain(url, { allowPrivateDomains: true }) ?? undefined;
+}
 
 export function articleLink({ title, language }: { title: string; language: Language }): LinkItem {
   return { kind: 'wikipedia', title, url: `${wikiOrigin(language)}/wiki/${titleInPath(title)}` };

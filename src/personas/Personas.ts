@@ -4,7 +4,7 @@ import { patch, type Mirror } from '../storage/Mirror';
 import { reportSave } from '../storage/reportSave';
 import type { Clock } from '../time/clock';
 import { personaDraft, type CustomPersona, type Persona, type PersonaDraft } from './persona';
-import { DEFAULT_PRESET_ID, isPresetId, preset } from './presets';
+import { DEFAULT_PRESET_ID, preset, PRESET_IDS, PRESETS } from './presets';
 
 export const MAX_CUSTOM_PERSONAS = 20;
 
@@ -24,11 +24,14 @@ export class Personas {
     return this.parts.stored.documents;
   }
 
+  private get all(): Persona[] {
+    return [...PRESETS, ...this.custom];
+  }
+
   /** The road companion takes over from a persona that was deleted. */
   get active(): Persona {
     const id = this.parts.settings.values.activePersonaId;
-    if (isPresetId(id)) return preset(id);
-    return this.custom.find((persona) => persona.id === id) ?? preset(DEFAULT_PRESET_ID);
+    return this.all.find((persona) => persona.id === id) ?? preset(DEFAULT_PRESET_ID);
   }
 
   get isFull(): boolean {
@@ -37,6 +40,11 @@ export class Personas {
 
   select(id: string): Promise<boolean> {
     return this.parts.settings.update({ activePersonaId: id });
+  }
+
+  selectNext(): Promise<boolean> {
+    const next = this.all[this.all.findIndex(({ id }) => id === this.active.id) + 1];
+    return this.select(next?.id ?? PRESET_IDS[0]);
   }
 
   async add(draft: PersonaDraft): Promise<boolean> {

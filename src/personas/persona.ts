@@ -19,8 +19,8 @@ function textOf({ min, max }: LengthRule) {
   return z
     .string()
     .trim()
-    .refine((text) => visibleLength(text) >= min, 'tooShort')
-    .refine((text) => visibleLength(text) <= max, 'tooLong');
+    .refine((text) => visibleLength(text) >= min, `Use at least ${min} characters`)
+    .refine((text) => visibleLength(text) <= max, `Use at most ${max} characters`);
 }
 
 export const personaDraft = z.object({

@@ -35,6 +35,8 @@ export function preset(id: PresetId): Preset {
   return { id, isPreset: true, takesAfter: id, ...STYLES[id] };
 }
 
+export const PRESETS = PRESET_IDS.map(preset);
+
 export function isPresetId(id: string): id is PresetId {
   return PRESET_IDS.some((presetId) => presetId === id);
 }

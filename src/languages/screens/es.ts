@@ -1,0 +1,200 @@
+import { es as dateLocale } from 'date-fns/locale/es';
+import type { ScreenText } from './en';
+
+export const es: ScreenText = {
+  dateLocale,
+  common: {
+    cancel: 'Cancelar',
+    dismiss: 'Cerrar',
+    retry: 'Reintentar',
+    openSettings: 'Abrir ajustes',
+    allow: 'Permitir ubicación',
+  },
+  tabs: {
+    guide: 'Guía',
+    magazine: 'Revista',
+    settings: 'Ajustes',
+  },
+  onboarding: {
+    next: 'Siguiente',
+    finish: 'Continuar',
+    page: (page, count) => `Página ${page} de ${count}`,
+    storyTitle: 'Cada pueblo tiene su historia',
+    story:
+      'Inicia la guía y conduce. Al entrar en un pueblo, la música baja y oyes una historia breve y real. En cualquier carretera, sin manos, con o sin cobertura.',
+    locationTitle: 'Sigue la carretera contigo',
+    location:
+      'El teléfono preguntará dos veces. Permite la ubicación precisa para reconocer el pueblo y luego «Siempre» para que las historias sigan con la pantalla bloqueada o con una app de mapas delante.',
+  },
+  privacy: {
+    title: 'Sin cuenta ni rastreo',
+    developer:
+      'No se envía nada al desarrollador. Tu historial se queda en este teléfono, fuera de las copias de seguridad.',
+    others:
+      'Para nombrar un pueblo, la posición va al servicio de geocodificación del teléfono, como el de Apple o Google. Para su historia, se envían nombres de lugares y coordenadas redondeadas a Wikipedia. Ambos ven tu dirección IP.',
+    model:
+      'Esta versión usa ML Kit de Google para su modelo local. ML Kit envía métricas de uso a Google.',
+  },
+  states: {
+    idle: 'Lista',
+    guiding: 'Guiando',
+    preparing: 'Buscando',
+    speaking: 'Narrando',
+    paused: 'En pausa',
+  },
+  guide: {
+    start: 'Iniciar la guía',
+    stop: 'Parar la guía',
+    pause: 'Pausa',
+    resume: 'Seguir',
+    replay: 'Repetir',
+    check: 'Este pueblo',
+    waiting: 'Esperando la ubicación',
+    waitingHint: 'Mejor a cielo abierto',
+    near: (place) => `Cerca de ${place}`,
+    nearCity: (city, distance) => `Cerca de ${city}, ${distance}`,
+    comingUp: 'A continuación',
+    persona: 'Personaje',
+    personaHint: 'Cambia al siguiente personaje',
+  },
+  sources: {
+    ondevice: 'Local',
+    wikipedia: 'Wikipedia',
+    template: 'Plantilla',
+  },
+  problems: {
+    noPermission: 'La guía necesita tu ubicación para saber dónde estás.',
+    switchedOff: 'La ubicación está desactivada en este teléfono.',
+    approximate: 'La ubicación aproximada no basta. Permite la ubicación precisa.',
+    foregroundOnly: 'La guía solo funciona con la app en pantalla.',
+  },
+  notices: {
+    saveFailed: 'No se pudo guardar. Libera espacio en el teléfono.',
+    clearFailed: 'No se pudo borrar el historial. Libera espacio y reinténtalo.',
+    audioBusy: 'Una llamada ocupa el audio. Reinténtalo al terminar.',
+    linkFailed: 'Ninguna app pudo abrirlo. Instala un navegador o una app de mapas.',
+    stoppedParked: 'La guía se paró tras 45 minutos sin movimiento para ahorrar batería.',
+    stoppedNoLocation: 'La guía se paró porque no había ubicación.',
+    noVoice: (language) =>
+      `No hay voz para ${language}. Añade una en los ajustes de texto a voz del teléfono.`,
+  },
+  magazine: {
+    empty: 'Aún no hay historias: inicia la guía.',
+    toGuide: 'Ir a la guía',
+    play: 'Volver a escuchar',
+    stop: 'Dejar de escuchar',
+    credit: (title) => `Adaptado de Wikipedia, «${title}»`,
+    explore: 'Explorar',
+    links: 'Enlaces relacionados',
+    map: 'Abrir en el mapa',
+    linksLoading: 'Buscando más enlaces…',
+    linksFailed: 'No se pudieron cargar más enlaces.',
+    history: 'Historial',
+  },
+  themes: {
+    heritage: 'Patrimonio',
+    food: 'Gastronomía',
+    views: 'Miradores',
+    nature: 'Naturaleza',
+    markets: 'Mercados',
+    museums: 'Museos',
+  },
+  presets: {
+    storyteller: {
+      name: 'Narrador de cine',
+      short: 'Narrador',
+      taste: 'Drama y paisaje',
+    },
+    historian: {
+      name: 'Cronista local',
+      short: 'Cronista',
+      taste: 'Orígenes y fechas',
+    },
+    companion: {
+      name: 'Copiloto amable',
+      short: 'Copiloto',
+      taste: 'Lugares y comida',
+    },
+    wit: {
+      name: 'Bromista del pueblo',
+      short: 'Bromista',
+      taste: 'Rarezas y récords',
+    },
+  },
+  personas: {
+    title: 'Personajes',
+    presets: 'Predefinidos',
+    custom: 'Tus personajes',
+    empty: 'Toca + para crear un personaje con tu propio estilo.',
+    swipeHint: 'Desliza a la izquierda para eliminar.',
+    full: (count) => `El límite es de ${count} personajes. Elimina uno para añadir otro.`,
+    add: 'Añadir personaje',
+    hear: (name) => `Escuchar a ${name}`,
+    edit: (name) => `Editar ${name}`,
+    delete: 'Eliminar',
+  },
+  editor: {
+    newTitle: 'Nuevo personaje',
+    editTitle: 'Editar personaje',
+    save: 'Guardar',
+    name: 'Nombre',
+    style: 'Indicación de estilo',
+    styleExample: 'Un viejo capitán que lo compara todo con la vida a bordo.',
+    tooShort: (count) => `Usa al menos ${count} caracteres.`,
+    tooLong: (count) => `Usa como máximo ${count} caracteres.`,
+    nameMissing: 'Escribe un nombre.',
+    addTone: 'Añadir un tono',
+    tones: ['Cálido', 'Juguetón', 'Dramático', 'Sereno', 'Poético', 'Para niños'],
+    takesAfter: 'Se parece a',
+    takesAfterHint:
+      'Tu estilo completo requiere un teléfono con modelo local. Sin él, se usan los saludos y gustos de este personaje.',
+    discardTitle: '¿Descartar los cambios?',
+    discardMessage: 'Lo que has escrito no se ha guardado.',
+    discard: 'Descartar',
+  },
+  settings: {
+    voice: 'Voz',
+    language: 'Idioma de la guía',
+    rate: 'Velocidad de la voz',
+    voiceTest: 'Probar la voz',
+    mode: 'Modo de narración',
+    driving: 'En la carretera',
+    gap: 'Pausa mínima entre historias',
+    minutes: (count) => `${count} min`,
+    miles: 'Distancias en millas',
+    app: 'Esta app',
+    replayOnboarding: 'Repetir la introducción',
+    clear: 'Borrar historial',
+    clearMessage:
+      'Se borrarán todas las historias, lugares visitados y artículos guardados. Tus personajes y ajustes se conservan.',
+  },
+  modes: {
+    auto: {
+      name: 'Automático',
+      detail: 'Modelo local, luego Wikipedia, luego plantilla',
+    },
+    wikipedia: {
+      name: 'Forzar Wikipedia',
+      detail: 'Las frases del propio artículo',
+    },
+    template: {
+      name: 'Forzar plantilla',
+      detail: 'No envía nada a Wikipedia',
+    },
+  },
+  about: {
+    title: 'Privacidad y créditos',
+    credits: 'Créditos',
+    wikipedia: 'Las historias se adaptan de artículos de los colaboradores de Wikipedia.',
+    geoNames: 'Los lugares incluidos se adaptan de GeoNames.',
+    licences: 'Licencias de código abierto',
+  },
+  startFailed: {
+    title: 'No se pudieron abrir tus datos',
+    body: 'No se ha borrado nada. Libera espacio o reinicia el teléfono y vuelve a intentarlo.',
+  },
+  notification: {
+    title: 'Guía en marcha',
+    body: 'Sigue la carretera para hablarte de cada pueblo.',
+  },
+};

@@ -1,0 +1,200 @@
+import { fr as dateLocale } from 'date-fns/locale/fr';
+import type { ScreenText } from './en';
+
+export const fr: ScreenText = {
+  dateLocale,
+  common: {
+    cancel: 'Annuler',
+    dismiss: 'Fermer',
+    retry: 'Réessayer',
+    openSettings: 'Ouvrir les réglages',
+    allow: 'Autoriser la position',
+  },
+  tabs: {
+    guide: 'Guide',
+    magazine: 'Magazine',
+    settings: 'Réglages',
+  },
+  onboarding: {
+    next: 'Suivant',
+    finish: 'Continuer',
+    page: (page, count) => `Page ${page} sur ${count}`,
+    storyTitle: 'Chaque ville a son histoire',
+    story:
+      "Lancez le guide et roulez. À l'entrée d'une ville, la musique baisse et vous entendez un court récit véridique. Sur toutes les routes, mains libres, avec ou sans réseau.",
+    locationTitle: 'Il suit la route avec vous',
+    location:
+      'Votre téléphone posera deux questions. Autorisez la position exacte pour reconnaître la ville, puis « Toujours » pour que les récits continuent écran verrouillé ou derrière une app de navigation.',
+  },
+  privacy: {
+    title: 'Ni compte, ni suivi',
+    developer:
+      "Rien n'est envoyé au développeur. Votre historique reste sur ce téléphone, hors des sauvegardes.",
+    others:
+      "Pour nommer une ville, la position est transmise au service de géocodage du téléphone, comme celui d'Apple ou de Google. Pour son récit, des noms de lieux et des coordonnées arrondies vont à Wikipédia. Tous deux voient votre adresse IP.",
+    model:
+      "Cette version utilise ML Kit de Google pour son modèle local. ML Kit envoie des mesures d'utilisation à Google.",
+  },
+  states: {
+    idle: 'Prêt',
+    guiding: 'En route',
+    preparing: 'Prépare',
+    speaking: 'Raconte',
+    paused: 'En pause',
+  },
+  guide: {
+    start: 'Lancer le guide',
+    stop: 'Arrêter le guide',
+    pause: 'Pause',
+    resume: 'Reprendre',
+    replay: 'Réécouter',
+    check: 'Cette ville',
+    waiting: 'En attente de la position',
+    waitingHint: 'Placez-vous à découvert',
+    near: (place) => `Près de ${place}`,
+    nearCity: (city, distance) => `Près de ${city}, ${distance}`,
+    comingUp: 'À venir',
+    persona: 'Personnage',
+    personaHint: 'Passe au personnage suivant',
+  },
+  sources: {
+    ondevice: 'Local',
+    wikipedia: 'Wikipédia',
+    template: 'Modèle',
+  },
+  problems: {
+    noPermission: 'Le guide a besoin de votre position pour reconnaître la ville.',
+    switchedOff: 'La localisation est désactivée sur ce téléphone.',
+    approximate: 'La position approximative ne suffit pas. Autorisez la position exacte.',
+    foregroundOnly: "Le guide ne marche que si l'app est à l'écran.",
+  },
+  notices: {
+    saveFailed: "L'enregistrement a échoué. Libérez de l'espace sur ce téléphone.",
+    clearFailed: "L'historique n'a pas été effacé. Libérez de l'espace et réessayez.",
+    audioBusy: 'Un appel occupe le son. Réessayez ensuite.',
+    linkFailed: "Aucune app n'a pu l'ouvrir. Installez un navigateur ou une app de cartes.",
+    stoppedParked: "Le guide s'est arrêté après 45 minutes sans bouger, pour ménager la batterie.",
+    stoppedNoLocation: "Le guide s'est arrêté faute de position.",
+    noVoice: (language) =>
+      `Aucune voix pour ${language}. Ajoutez-en une dans les réglages de synthèse vocale du téléphone.`,
+  },
+  magazine: {
+    empty: 'Pas encore de récit : lancez le guide.',
+    toGuide: 'Aller au guide',
+    play: 'Écouter à nouveau',
+    stop: 'Arrêter la lecture',
+    credit: (title) => `Adapté de Wikipédia, « ${title} »`,
+    explore: 'Explorer',
+    links: 'Liens associés',
+    map: 'Ouvrir sur la carte',
+    linksLoading: "Recherche d'autres liens…",
+    linksFailed: "Les autres liens n'ont pas pu être chargés.",
+    history: 'Historique',
+  },
+  themes: {
+    heritage: 'Patrimoine',
+    food: 'Gastronomie',
+    views: 'Panoramas',
+    nature: 'Nature',
+    markets: 'Marchés',
+    museums: 'Musées',
+  },
+  presets: {
+    storyteller: {
+      name: 'Conteur de cinéma',
+      short: 'Conteur',
+      taste: 'Drames et paysages',
+    },
+    historian: {
+      name: 'Historien local',
+      short: 'Historien',
+      taste: 'Origines et dates',
+    },
+    companion: {
+      name: 'Copilote amical',
+      short: 'Copilote',
+      taste: 'Visites et bonne chère',
+    },
+    wit: {
+      name: 'Joyeux farceur',
+      short: 'Farceur',
+      taste: 'Curiosités et records',
+    },
+  },
+  personas: {
+    title: 'Personnages',
+    presets: 'Prédéfinis',
+    custom: 'Vos personnages',
+    empty: 'Touchez + pour créer un personnage à votre façon.',
+    swipeHint: 'Balayez vers la gauche pour supprimer.',
+    full: (count) => `La limite est de ${count} personnages. Supprimez-en un pour en ajouter.`,
+    add: 'Ajouter un personnage',
+    hear: (name) => `Écouter ${name}`,
+    edit: (name) => `Modifier ${name}`,
+    delete: 'Supprimer',
+  },
+  editor: {
+    newTitle: 'Nouveau personnage',
+    editTitle: 'Modifier',
+    save: 'Enregistrer',
+    name: 'Nom',
+    style: 'Consigne de style',
+    styleExample: 'Un vieux capitaine qui compare tout à la vie à bord.',
+    tooShort: (count) => `Saisissez au moins ${count} caractères.`,
+    tooLong: (count) => `Saisissez au plus ${count} caractères.`,
+    nameMissing: 'Saisissez un nom.',
+    addTone: 'Ajouter un ton',
+    tones: ['Chaleureux', 'Espiègle', 'Dramatique', 'Calme', 'Poétique', 'Pour enfants'],
+    takesAfter: "S'inspire de",
+    takesAfterHint:
+      "Votre style complet demande un téléphone doté d'un modèle local. Sinon, ce personnage prête ses formules et ses goûts.",
+    discardTitle: 'Abandonner les modifications ?',
+    discardMessage: "Votre saisie n'est pas enregistrée.",
+    discard: 'Abandonner',
+  },
+  settings: {
+    voice: 'Voix',
+    language: 'Langue du guide',
+    rate: 'Débit de parole',
+    voiceTest: 'Tester la voix',
+    mode: 'Mode de narration',
+    driving: 'Sur la route',
+    gap: 'Délai minimal entre récits',
+    minutes: (count) => `${count} min`,
+    miles: 'Distances en miles',
+    app: 'Cette app',
+    replayOnboarding: 'Revoir la présentation',
+    clear: "Effacer l'historique",
+    clearMessage:
+      'Tous les récits, lieux visités et articles enregistrés seront effacés. Vos personnages et réglages restent.',
+  },
+  modes: {
+    auto: {
+      name: 'Auto',
+      detail: 'IA locale, puis Wikipédia, puis un modèle',
+    },
+    wikipedia: {
+      name: 'Forcer Wikipédia',
+      detail: "Les phrases de l'article",
+    },
+    template: {
+      name: 'Forcer le modèle',
+      detail: "N'envoie rien à Wikipédia",
+    },
+  },
+  about: {
+    title: 'Vie privée et crédits',
+    credits: 'Crédits',
+    wikipedia: "Les récits sont adaptés d'articles des contributeurs de Wikipédia.",
+    geoNames: 'Les lieux intégrés sont adaptés de GeoNames.',
+    licences: 'Licences open source',
+  },
+  startFailed: {
+    title: "Vos données n'ont pas pu être ouvertes",
+    body: "Rien n'a été effacé. Libérez de l'espace ou redémarrez le téléphone, puis réessayez.",
+  },
+  notification: {
+    title: 'Guide en cours',
+    body: 'Suit la route pour raconter chaque ville.',
+  },
+};

@@ -1,0 +1,200 @@
+import { it as dateLocale } from 'date-fns/locale/it';
+import type { ScreenText } from './en';
+
+export const it: ScreenText = {
+  dateLocale,
+  common: {
+    cancel: 'Annulla',
+    dismiss: 'Chiudi',
+    retry: 'Riprova',
+    openSettings: 'Apri impostazioni',
+    allow: 'Consenti posizione',
+  },
+  tabs: {
+    guide: 'Guida',
+    magazine: 'Rivista',
+    settings: 'Impostazioni',
+  },
+  onboarding: {
+    next: 'Avanti',
+    finish: 'Continua',
+    page: (page, count) => `Pagina ${page} di ${count}`,
+    storyTitle: 'Ogni paese ha una storia',
+    story:
+      'Avvia la guida e parti. Quando entri in un paese, la musica si abbassa e ascolti una breve storia vera. Su ogni strada, a mani libere, con o senza segnale.',
+    locationTitle: 'Segue la strada con te',
+    location:
+      "Il telefono chiederà due volte. Consenti la posizione esatta per riconoscere il paese, poi “Sempre” perché le storie continuino a schermo bloccato o dietro un'app di mappe.",
+  },
+  privacy: {
+    title: 'Niente account né tracciamento',
+    developer:
+      'Allo sviluppatore non viene inviato nulla. La cronologia resta su questo telefono, fuori dai backup.',
+    others:
+      'Per il nome del paese, la posizione va al servizio di geocodifica del telefono, come quello di Apple o Google. Per la storia, nomi di luoghi e coordinate arrotondate vanno a Wikipedia. Entrambi vedono il tuo indirizzo IP.',
+    model:
+      'Questa versione usa ML Kit di Google per il modello locale. ML Kit invia dati di utilizzo a Google.',
+  },
+  states: {
+    idle: 'Pronta',
+    guiding: 'In viaggio',
+    preparing: 'Prepara',
+    speaking: 'Racconta',
+    paused: 'In pausa',
+  },
+  guide: {
+    start: 'Avvia la guida',
+    stop: 'Ferma la guida',
+    pause: 'Pausa',
+    resume: 'Riprendi',
+    replay: 'Riascolta',
+    check: 'Questo paese',
+    waiting: 'In attesa della posizione',
+    waitingHint: "Meglio all'aperto",
+    near: (place) => `Vicino a ${place}`,
+    nearCity: (city, distance) => `Vicino a ${city}, ${distance}`,
+    comingUp: 'In arrivo',
+    persona: 'Personaggio',
+    personaHint: 'Passa al personaggio successivo',
+  },
+  sources: {
+    ondevice: 'Locale',
+    wikipedia: 'Wikipedia',
+    template: 'Modello',
+  },
+  problems: {
+    noPermission: 'La guida ha bisogno della tua posizione per sapere dove sei.',
+    switchedOff: 'La localizzazione è disattivata su questo telefono.',
+    approximate: 'La posizione approssimativa non basta. Consenti quella esatta.',
+    foregroundOnly: "La guida funziona solo con l'app sullo schermo.",
+  },
+  notices: {
+    saveFailed: 'Salvataggio non riuscito. Libera spazio sul telefono.',
+    clearFailed: 'La cronologia non è stata cancellata. Libera spazio e riprova.',
+    audioBusy: "Una chiamata occupa l'audio. Riprova al termine.",
+    linkFailed: "Nessuna app è riuscita ad aprirlo. Installa un browser o un'app di mappe.",
+    stoppedParked: 'La guida si è fermata dopo 45 minuti di sosta, per risparmiare batteria.',
+    stoppedNoLocation: 'La guida si è fermata perché mancava la posizione.',
+    noVoice: (language) =>
+      `Nessuna voce per ${language}. Aggiungine una nelle impostazioni di sintesi vocale.`,
+  },
+  magazine: {
+    empty: 'Ancora nessuna storia: avvia la guida.',
+    toGuide: 'Vai alla guida',
+    play: 'Ascolta di nuovo',
+    stop: 'Interrompi',
+    credit: (title) => `Adattato da Wikipedia, “${title}”`,
+    explore: 'Esplora',
+    links: 'Link correlati',
+    map: 'Apri nelle mappe',
+    linksLoading: 'Cerco altri link…',
+    linksFailed: 'Impossibile caricare altri link.',
+    history: 'Cronologia',
+  },
+  themes: {
+    heritage: 'Monumenti',
+    food: 'Cucina',
+    views: 'Panorami',
+    nature: 'Natura',
+    markets: 'Mercati',
+    museums: 'Musei',
+  },
+  presets: {
+    storyteller: {
+      name: 'Narratore da cinema',
+      short: 'Narratore',
+      taste: 'Drammi e paesaggi',
+    },
+    historian: {
+      name: 'Storico locale',
+      short: 'Storico',
+      taste: 'Origini e date',
+    },
+    companion: {
+      name: 'Compagno di viaggio',
+      short: 'Compagno',
+      taste: 'Luoghi e sapori',
+    },
+    wit: {
+      name: 'Burlone del paese',
+      short: 'Burlone',
+      taste: 'Stranezze e primati',
+    },
+  },
+  personas: {
+    title: 'Personaggi',
+    presets: 'Predefiniti',
+    custom: 'I tuoi personaggi',
+    empty: 'Tocca + per creare un personaggio con il tuo stile.',
+    swipeHint: 'Scorri a sinistra per eliminare.',
+    full: (count) => `Il limite è di ${count} personaggi. Eliminane uno per aggiungerne.`,
+    add: 'Aggiungi personaggio',
+    hear: (name) => `Ascolta ${name}`,
+    edit: (name) => `Modifica ${name}`,
+    delete: 'Elimina',
+  },
+  editor: {
+    newTitle: 'Nuovo personaggio',
+    editTitle: 'Modifica',
+    save: 'Salva',
+    name: 'Nome',
+    style: 'Indicazione di stile',
+    styleExample: 'Un vecchio capitano che paragona tutto alla vita di bordo.',
+    tooShort: (count) => `Usa almeno ${count} caratteri.`,
+    tooLong: (count) => `Usa al massimo ${count} caratteri.`,
+    nameMissing: 'Inserisci un nome.',
+    addTone: 'Aggiungi un tono',
+    tones: ['Caloroso', 'Giocoso', 'Drammatico', 'Calmo', 'Poetico', 'Per bambini'],
+    takesAfter: 'Si ispira a',
+    takesAfterHint:
+      'Il tuo stile completo richiede un telefono con modello locale. Altrimenti valgono saluti e gusti di questo personaggio.',
+    discardTitle: 'Scartare le modifiche?',
+    discardMessage: 'Ciò che hai scritto non è stato salvato.',
+    discard: 'Scarta',
+  },
+  settings: {
+    voice: 'Voce',
+    language: 'Lingua della guida',
+    rate: 'Velocità della voce',
+    voiceTest: 'Prova la voce',
+    mode: 'Modalità di narrazione',
+    driving: 'In viaggio',
+    gap: 'Pausa minima tra le storie',
+    minutes: (count) => `${count} min`,
+    miles: 'Distanze in miglia',
+    app: 'Questa app',
+    replayOnboarding: "Rivedi l'introduzione",
+    clear: 'Cancella cronologia',
+    clearMessage:
+      'Tutte le storie, i luoghi visitati e le voci salvate saranno cancellati. Personaggi e impostazioni restano.',
+  },
+  modes: {
+    auto: {
+      name: 'Automatica',
+      detail: 'IA locale, poi Wikipedia, poi un modello',
+    },
+    wikipedia: {
+      name: 'Sempre Wikipedia',
+      detail: 'Le frasi della voce',
+    },
+    template: {
+      name: 'Sempre modello',
+      detail: 'Non invia nulla a Wikipedia',
+    },
+  },
+  about: {
+    title: 'Privacy e crediti',
+    credits: 'Crediti',
+    wikipedia: 'Le storie sono adattate da voci dei contributori di Wikipedia.',
+    geoNames: 'I luoghi inclusi sono adattati da GeoNames.',
+    licences: 'Licenze open source',
+  },
+  startFailed: {
+    title: 'Impossibile aprire i tuoi dati',
+    body: 'Non è stato cancellato nulla. Libera spazio o riavvia il telefono, poi riprova.',
+  },
+  notification: {
+    title: 'Guida attiva',
+    body: 'Segue la strada per raccontarti ogni paese.',
+  },
+};

@@ -1,0 +1,200 @@
+import { nl as dateLocale } from 'date-fns/locale/nl';
+import type { ScreenText } from './en';
+
+export const nl: ScreenText = {
+  dateLocale,
+  common: {
+    cancel: 'Annuleren',
+    dismiss: 'Sluiten',
+    retry: 'Opnieuw proberen',
+    openSettings: 'Open instellingen',
+    allow: 'Locatie toestaan',
+  },
+  tabs: {
+    guide: 'Gids',
+    magazine: 'Magazine',
+    settings: 'Instellingen',
+  },
+  onboarding: {
+    next: 'Volgende',
+    finish: 'Doorgaan',
+    page: (page, count) => `Pagina ${page} van ${count}`,
+    storyTitle: 'Elke plaats heeft een verhaal',
+    story:
+      'Start de gids en rijd weg. Kom je een plaats binnen, dan gaat je muziek zachter en hoor je een kort, waar verhaal. Op elke weg, handsfree, met of zonder bereik.',
+    locationTitle: 'De gids reist met je mee',
+    location:
+      'Je telefoon vraagt het twee keer. Sta de exacte locatie toe zodat de gids de plaats kent, en daarna ‘Altijd’ zodat de verhalen doorgaan met een vergrendeld scherm of achter een kaarten-app.',
+  },
+  privacy: {
+    title: 'Geen account, geen tracking',
+    developer:
+      'Er gaat niets naar de ontwikkelaar. Je geschiedenis blijft op deze telefoon en buiten back-ups.',
+    others:
+      'Voor de plaatsnaam gaan posities naar de geocodeerdienst van je telefoon, zoals die van Apple of Google. Voor het verhaal gaan plaatsnamen en afgeronde coördinaten naar Wikipedia. Beide zien je IP-adres.',
+    model:
+      'Deze versie gebruikt ML Kit van Google voor het lokale model. ML Kit stuurt gebruiksgegevens naar Google.',
+  },
+  states: {
+    idle: 'Klaar',
+    guiding: 'Actief',
+    preparing: 'Zoekt',
+    speaking: 'Vertelt',
+    paused: 'Pauze',
+  },
+  guide: {
+    start: 'Start de gids',
+    stop: 'Stop de gids',
+    pause: 'Pauzeer',
+    resume: 'Hervat',
+    replay: 'Herhaal',
+    check: 'Deze plaats',
+    waiting: 'Wachten op locatie',
+    waitingHint: 'Buiten gaat het sneller',
+    near: (place) => `Bij ${place}`,
+    nearCity: (city, distance) => `Bij ${city}, ${distance}`,
+    comingUp: 'Straks',
+    persona: 'Persona',
+    personaHint: 'Wisselt naar de volgende persona',
+  },
+  sources: {
+    ondevice: 'Op toestel',
+    wikipedia: 'Wikipedia',
+    template: 'Sjabloon',
+  },
+  problems: {
+    noPermission: 'De gids heeft je locatie nodig om te weten waar je bent.',
+    switchedOff: 'Locatie staat uit op deze telefoon.',
+    approximate: 'Een geschatte locatie is niet genoeg. Sta de exacte locatie toe.',
+    foregroundOnly: 'De gids werkt alleen als de app in beeld is.',
+  },
+  notices: {
+    saveFailed: 'Opslaan is mislukt. Maak ruimte vrij op deze telefoon.',
+    clearFailed: 'De geschiedenis is niet gewist. Maak ruimte vrij en probeer het opnieuw.',
+    audioBusy: 'Een gesprek gebruikt het geluid. Probeer het daarna opnieuw.',
+    linkFailed: 'Geen app kon dit openen. Installeer een browser of kaarten-app.',
+    stoppedParked: 'De gids is na 45 minuten stilstand gestopt om de batterij te sparen.',
+    stoppedNoLocation: 'De gids is gestopt omdat er geen locatie was.',
+    noVoice: (language) =>
+      `Geen stem voor ${language}. Voeg er een toe in de instellingen voor tekst-naar-spraak.`,
+  },
+  magazine: {
+    empty: 'Nog geen verhalen: start de gids.',
+    toGuide: 'Naar de gids',
+    play: 'Opnieuw afspelen',
+    stop: 'Stop met afspelen',
+    credit: (title) => `Bewerkt naar Wikipedia, ‘${title}’`,
+    explore: 'Ontdekken',
+    links: 'Gerelateerde links',
+    map: 'Open in kaarten',
+    linksLoading: 'Meer links zoeken…',
+    linksFailed: 'Meer links laden is mislukt.',
+    history: 'Geschiedenis',
+  },
+  themes: {
+    heritage: 'Erfgoed',
+    food: 'Eten',
+    views: 'Uitzichten',
+    nature: 'Natuur',
+    markets: 'Markten',
+    museums: 'Musea',
+  },
+  presets: {
+    storyteller: {
+      name: 'Filmische verteller',
+      short: 'Verteller',
+      taste: 'Drama en landschap',
+    },
+    historian: {
+      name: 'Lokale historicus',
+      short: 'Historicus',
+      taste: 'Oorsprong en jaartallen',
+    },
+    companion: {
+      name: 'Vriendelijke bijrijder',
+      short: 'Bijrijder',
+      taste: 'Bezienswaardigheden en eten',
+    },
+    wit: {
+      name: 'Vrolijke grapjas',
+      short: 'Grapjas',
+      taste: 'Rariteiten en records',
+    },
+  },
+  personas: {
+    title: "Persona's",
+    presets: 'Standaard',
+    custom: "Jouw persona's",
+    empty: 'Tik op + voor een persona met je eigen stijl.',
+    swipeHint: 'Veeg naar links om te verwijderen.',
+    full: (count) => `Het maximum is ${count} persona's. Verwijder er eerst een.`,
+    add: 'Persona toevoegen',
+    hear: (name) => `Beluister ${name}`,
+    edit: (name) => `Bewerk ${name}`,
+    delete: 'Verwijder',
+  },
+  editor: {
+    newTitle: 'Nieuwe persona',
+    editTitle: 'Persona bewerken',
+    save: 'Bewaar',
+    name: 'Naam',
+    style: 'Stijlomschrijving',
+    styleExample: 'Een oude kapitein die alles vergelijkt met het leven aan boord.',
+    tooShort: (count) => `Gebruik minstens ${count} tekens.`,
+    tooLong: (count) => `Gebruik hoogstens ${count} tekens.`,
+    nameMissing: 'Vul een naam in.',
+    addTone: 'Toon toevoegen',
+    tones: ['Warm', 'Speels', 'Dramatisch', 'Kalm', 'Poëtisch', 'Voor kinderen'],
+    takesAfter: 'Lijkt op',
+    takesAfterHint:
+      'Je volledige stijl vraagt een telefoon met een lokaal model. Anders gelden de begroetingen en voorkeuren van deze persona.',
+    discardTitle: 'Wijzigingen weggooien?',
+    discardMessage: 'Wat je typte is niet bewaard.',
+    discard: 'Gooi weg',
+  },
+  settings: {
+    voice: 'Stem',
+    language: 'Taal van de gids',
+    rate: 'Spreeksnelheid',
+    voiceTest: 'Test de stem',
+    mode: 'Vertelmodus',
+    driving: 'Onderweg',
+    gap: 'Minimale pauze tussen verhalen',
+    minutes: (count) => `${count} min`,
+    miles: 'Afstanden in mijlen',
+    app: 'Deze app',
+    replayOnboarding: 'Introductie opnieuw bekijken',
+    clear: 'Geschiedenis wissen',
+    clearMessage:
+      "Alle verhalen, bezochte plaatsen en bewaarde artikelen worden gewist. Je persona's en instellingen blijven.",
+  },
+  modes: {
+    auto: {
+      name: 'Automatisch',
+      detail: 'Lokaal model, dan Wikipedia, dan een sjabloon',
+    },
+    wikipedia: {
+      name: 'Altijd Wikipedia',
+      detail: 'De zinnen uit het artikel',
+    },
+    template: {
+      name: 'Altijd sjabloon',
+      detail: 'Stuurt niets naar Wikipedia',
+    },
+  },
+  about: {
+    title: 'Privacy en bronnen',
+    credits: 'Bronnen',
+    wikipedia: 'De verhalen zijn bewerkt naar artikelen van Wikipedia-schrijvers.',
+    geoNames: 'De meegeleverde plaatsen zijn bewerkt naar GeoNames.',
+    licences: 'Opensourcelicenties',
+  },
+  startFailed: {
+    title: 'Je gegevens konden niet worden geopend',
+    body: 'Er is niets gewist. Maak ruimte vrij of herstart de telefoon en probeer het opnieuw.',
+  },
+  notification: {
+    title: 'De gids staat aan',
+    body: 'Volgt de weg om over elke plaats te vertellen.',
+  },
+};

@@ -1,0 +1,200 @@
+import { pt as dateLocale } from 'date-fns/locale/pt';
+import type { ScreenText } from './en';
+
+export const pt: ScreenText = {
+  dateLocale,
+  common: {
+    cancel: 'Cancelar',
+    dismiss: 'Fechar',
+    retry: 'Tentar de novo',
+    openSettings: 'Abrir configurações',
+    allow: 'Permitir localização',
+  },
+  tabs: {
+    guide: 'Guia',
+    magazine: 'Revista',
+    settings: 'Configurações',
+  },
+  onboarding: {
+    next: 'Avançar',
+    finish: 'Continuar',
+    page: (page, count) => `Página ${page} de ${count}`,
+    storyTitle: 'Cada cidade tem uma história',
+    story:
+      'Inicie o guia e siga viagem. Ao entrar numa cidade, a música baixa e ouve uma história curta e verdadeira. Em qualquer estrada, sem usar as mãos, com ou sem sinal.',
+    locationTitle: 'Acompanha a sua viagem',
+    location:
+      'O telefone vai perguntar duas vezes. Permita a localização exata para reconhecer a cidade e depois “Sempre” para as histórias continuarem com o telefone bloqueado ou um app de mapas aberto.',
+  },
+  privacy: {
+    title: 'Sem conta nem rastreamento',
+    developer:
+      'Nada é enviado a quem desenvolve o app. O histórico fica neste telefone, fora das cópias de segurança.',
+    others:
+      'Para identificar a cidade, a posição vai para o serviço de geocodificação do telefone, como o da Apple ou do Google. Para a história, nomes de lugares e coordenadas arredondadas vão para a Wikipédia. Ambos veem o seu endereço IP.',
+    model:
+      'Esta versão usa o ML Kit do Google para o modelo local. O ML Kit envia métricas de uso ao Google.',
+  },
+  states: {
+    idle: 'Pronto',
+    guiding: 'Ativo',
+    preparing: 'Prepara',
+    speaking: 'Narra',
+    paused: 'Em pausa',
+  },
+  guide: {
+    start: 'Iniciar o guia',
+    stop: 'Parar o guia',
+    pause: 'Pausar',
+    resume: 'Retomar',
+    replay: 'Repetir',
+    check: 'Esta cidade',
+    waiting: 'À espera da localização',
+    waitingHint: 'Melhor a céu aberto',
+    near: (place) => `Perto de ${place}`,
+    nearCity: (city, distance) => `Perto de ${city}, ${distance}`,
+    comingUp: 'A seguir',
+    persona: 'Personagem',
+    personaHint: 'Muda para a próxima personagem',
+  },
+  sources: {
+    ondevice: 'Local',
+    wikipedia: 'Wikipédia',
+    template: 'Modelo',
+  },
+  problems: {
+    noPermission: 'O guia precisa da sua localização para saber onde está.',
+    switchedOff: 'A localização está desligada neste telefone.',
+    approximate: 'A localização aproximada não basta. Permita a exata.',
+    foregroundOnly: 'O guia só funciona com o app à vista.',
+  },
+  notices: {
+    saveFailed: 'Não foi possível guardar. Libere espaço no telefone.',
+    clearFailed: 'O histórico não foi apagado. Libere espaço e tente de novo.',
+    audioBusy: 'Uma chamada ocupa o áudio. Tente de novo depois.',
+    linkFailed: 'Nenhum app conseguiu abrir. Instale um navegador ou um app de mapas.',
+    stoppedParked: 'O guia parou após 45 minutos sem movimento, para poupar bateria.',
+    stoppedNoLocation: 'O guia parou por falta de localização.',
+    noVoice: (language) =>
+      `Não há voz para ${language}. Adicione uma nas configurações de texto para voz.`,
+  },
+  magazine: {
+    empty: 'Ainda não há histórias: inicie o guia.',
+    toGuide: 'Ir para o guia',
+    play: 'Ouvir de novo',
+    stop: 'Parar de ouvir',
+    credit: (title) => `Adaptado da Wikipédia, “${title}”`,
+    explore: 'Explorar',
+    links: 'Links relacionados',
+    map: 'Abrir no mapa',
+    linksLoading: 'À procura de mais links…',
+    linksFailed: 'Não foi possível carregar mais links.',
+    history: 'Histórico',
+  },
+  themes: {
+    heritage: 'Patrimônio',
+    food: 'Gastronomia',
+    views: 'Vistas',
+    nature: 'Natureza',
+    markets: 'Mercados',
+    museums: 'Museus',
+  },
+  presets: {
+    storyteller: {
+      name: 'Narrador de cinema',
+      short: 'Narrador',
+      taste: 'Drama e paisagem',
+    },
+    historian: {
+      name: 'Cronista local',
+      short: 'Cronista',
+      taste: 'Origens e datas',
+    },
+    companion: {
+      name: 'Parceiro de estrada',
+      short: 'Parceiro',
+      taste: 'Atrações e comida',
+    },
+    wit: {
+      name: 'Piadista da cidade',
+      short: 'Piadista',
+      taste: 'Curiosidades e recordes',
+    },
+  },
+  personas: {
+    title: 'Personagens',
+    presets: 'Predefinidas',
+    custom: 'As suas personagens',
+    empty: 'Toque em + para criar uma personagem com o seu estilo.',
+    swipeHint: 'Deslize para a esquerda para apagar.',
+    full: (count) => `O limite é de ${count} personagens. Apague uma para criar outra.`,
+    add: 'Adicionar personagem',
+    hear: (name) => `Ouvir ${name}`,
+    edit: (name) => `Editar ${name}`,
+    delete: 'Apagar',
+  },
+  editor: {
+    newTitle: 'Nova personagem',
+    editTitle: 'Editar personagem',
+    save: 'Guardar',
+    name: 'Nome',
+    style: 'Indicação de estilo',
+    styleExample: 'Um velho capitão que compara tudo com a vida a bordo.',
+    tooShort: (count) => `Use pelo menos ${count} caracteres.`,
+    tooLong: (count) => `Use no máximo ${count} caracteres.`,
+    nameMissing: 'Escreva um nome.',
+    addTone: 'Adicionar um tom',
+    tones: ['Caloroso', 'Divertido', 'Dramático', 'Calmo', 'Poético', 'Para crianças'],
+    takesAfter: 'Inspira-se em',
+    takesAfterHint:
+      'O seu estilo completo exige um telefone com modelo local. Sem ele, valem as saudações e os gostos desta personagem.',
+    discardTitle: 'Descartar as alterações?',
+    discardMessage: 'O que escreveu não foi guardado.',
+    discard: 'Descartar',
+  },
+  settings: {
+    voice: 'Voz',
+    language: 'Idioma do guia',
+    rate: 'Velocidade da voz',
+    voiceTest: 'Testar a voz',
+    mode: 'Modo de narração',
+    driving: 'Na estrada',
+    gap: 'Pausa mínima entre histórias',
+    minutes: (count) => `${count} min`,
+    miles: 'Distâncias em milhas',
+    app: 'Este app',
+    replayOnboarding: 'Rever a introdução',
+    clear: 'Apagar histórico',
+    clearMessage:
+      'Todas as histórias, lugares visitados e artigos guardados serão apagados. As personagens e configurações ficam.',
+  },
+  modes: {
+    auto: {
+      name: 'Automático',
+      detail: 'IA local, depois Wikipédia, depois um modelo',
+    },
+    wikipedia: {
+      name: 'Sempre Wikipédia',
+      detail: 'As frases do próprio artigo',
+    },
+    template: {
+      name: 'Sempre modelo',
+      detail: 'Não envia nada à Wikipédia',
+    },
+  },
+  about: {
+    title: 'Privacidade e créditos',
+    credits: 'Créditos',
+    wikipedia: 'As histórias são adaptadas de artigos dos colaboradores da Wikipédia.',
+    geoNames: 'Os lugares incluídos são adaptados do GeoNames.',
+    licences: 'Licenças de código aberto',
+  },
+  startFailed: {
+    title: 'Não foi possível abrir os seus dados',
+    body: 'Nada foi apagado. Libere espaço ou reinicie o telefone e tente de novo.',
+  },
+  notification: {
+    title: 'Guia ligado',
+    body: 'Acompanha a estrada para falar de cada cidade.',
+  },
+};
