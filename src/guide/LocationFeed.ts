@@ -41,7 +41,8 @@ export class LocationFeed {
       ['none', 'foreground'],
       ['foreground', 'background'],
     ] as const) {
-      if (this.access.permission === held) await this.source.askPermission(next);
+      // A prompt that cannot be shown counts as refused.
+      if (this.access.permission === held) await this.source.askPermission(next).catch(() => {});
       await this.readAccess();
     }
   }

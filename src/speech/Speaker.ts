@@ -82,10 +82,17 @@ export class Speaker {
       const { signal } = interruptions;
       await this.utter(sentence, language, signal);
       if (!signal.aborted) return;
-      await this.parts.deadlines
-        .within(MAX_INTERRUPTION_MS, () => interruptions.ended())
-        .catch(() => interruptions.note('lost'));
+      if (!(await this.regainFocus(interruptions))) interruptions.note('lost');
     }
+  }
+
+  private async regainFocus(interruptions: Interruptions): Promise<boolean> {
+    const { audioFocus, deadlines } = this.parts;
+    await deadlines
+      .within(MAX_INTERRUPTION_MS, () => interruptions.ended())
+      .catch(() => interruptions.note('lost'));
+    // On iOS an interruption ends the audio session, which has to be asked for again.
+    return !interruptions.isOver && Boolean(await this.ask(() => audioFocus.request()));
   }
 
   private async utter(sentence: string, language: Language, signal: AbortSignal): Promise<void> {

@@ -1,0 +1,84 @@
+import kotlin from '@ast-grep/lang-kotlin';
+import swift from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import packageJson from '../../package.json';
+
+registerDynamicLanguage({ kotlin, swift });
+
+type Platform = 'apple' | 'android';
+
+function namesIn(source: string, pattern: RegExp): string[] {
+  return [...source.matchAll(pattern)].flatMap(([, name]) => name ?? []).sort();
+}
+
+function declaredInTypeScript(source: string) {
+  return {
+    module: namesIn(source, /NativeModule<\w+>\('(\w+)'\)/g),
+    functions: namesIn(source, /^ {2}(\w+)\(.*\): Promise/gm),
+    events: namesIn(source, /event: '(\w+)'/g),
+  };
+}
+
+function definedNatively(source: string) {
+  return {
+    module: namesIn(source, /\bName\("(\w+)"\)/g),
+    functions: namesIn(source, /AsyncFunction(?:<\w+>)?\("(\w+)"\)/g),
+    events: namesIn(source, /Events\("(\w+)"\)/g),
+  };
+}
+
+function checkSource(language: string, source: string, className: string, typeScript: string) {
+  const errors = parse(language, source)
+    .root()
+    .findAll({ rule: { kind: 'ERROR' } });
+  assert.deepEqual(
+    errors.map((error) => error.text()),
+    [],
+  );
+  assert.deepEqual(namesIn(source, /class (\w+) ?: Module/g), [className]);
+
+  const defined = definedNatively(source);
+  assert.deepEqual(defined, declaredInTypeScript(typeScript));
+  assert.deepEqual(namesIn(source, /sendEvent\("(\w+)"/g), defined.events);
+}
+
+function checkModule(folder: string): void {
+  const read = (file: string) => readFileSync(`modules/${folder}/${file}`, 'utf8');
+  const config = JSON.parse(read('expo-module.config.json')) as Record<
+    Platform,
+    { modules: [string] }
+  >;
+
+  const [className] = config.apple.modules;
+  checkSource('swift', read(`ios/${className}.swift`), className, read('index.ts'));
+
+  const [kotlinClass] = config.android.modules;
+  const source = read(`android/src/main/java/${kotlinClass.replaceAll('.', '/')}.kt`);
+  assert.equal(kotlinClass, [...namesIn(source, /^package (.+)/gm), className].join('.'));
+  checkSource('kotlin', source, className, read('index.ts'));
+}
+
+function linkedModules(platform: Platform): string[] {
+  const command = [require.resolve('expo/bin/autolinking'), 'resolve', '-p', platform, '--json'];
+  const json = execFileSync(process.execPath, command, { encoding: 'utf8' });
+  const { modules } = JSON.parse(json) as { modules: { packageName: string }[] };
+  return modules.map(({ packageName }) => packageName);
+}
+
+/** All that can be checked without a compiler: syntax, names and linking. */
+export function checkModules(): void {
+  const leftOutOnAndroid: string[] = packageJson.expo.autolinking.android.exclude;
+  const [apple, android] = [linkedModules('apple'), linkedModules('android')];
+  for (const folder of readdirSync('modules')) {
+    checkModule(folder);
+    assert(apple.includes(folder), `${folder} is not linked on iOS`);
+    assert.equal(
+      android.includes(folder),
+      !leftOutOnAndroid.includes(folder),
+      `${folder} on Android`,
+    );
+  }
+}
