@@ -2,7 +2,7 @@ import { InvalidArgumentError, Option, program } from '@commander-js/extra-typin
 import { Install, type DriveLog } from '../dev/replay/Install';
 import { liveWikipedia } from '../dev/replay/liveWikipedia';
 import { readRecording, recordingOf } from '../dev/replay/recording';
-import { ALSACE_ROUTE } from '../dev/samples/alsaceRoute';
+import { ALSACE_ROUTE } from '../dev/samples/routes';
 import { LANGUAGES } from '../src/languages/language';
 import { DEFAULT_PRESET_ID, PRESET_IDS } from '../src/personas/presets';
 import { GAP_MINUTES } from '../src/settings/Settings';

@@ -1,38 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Clock } from '../../src/time/clock';
-
-interface Timer {
-  dueAt: number;
-  callback: () => void;
-}
+import { TimerQueue } from '../standIns/TimerQueue';
 
 /** Time that passes only when told to, so that hours of driving take a moment. */
-export class SimulatedClock implements Clock {
-  private timers: Timer[] = [];
+export class SimulatedClock extends TimerQueue {
   private readonly realWork = new Set<Promise<unknown>>();
-
-  constructor(private time: number) {}
-
-  now(): number {
-    return this.time;
-  }
-
-  setTimer(ms: number, callback: () => void): () => void {
-    const timer = { dueAt: this.time + ms, callback };
-    this.timers = [...this.timers, timer].sort((a, b) => a.dueAt - b.dueAt);
-    return () => (this.timers = this.timers.filter((other) => other !== timer));
-  }
 
   /** Fires each timer in turn, letting the promises that it sets off settle before the next. */
   async advanceTo(time: number): Promise<void> {
-    await this.settle();
-    for (let [next] = this.timers; next && next.dueAt <= time; [next] = this.timers) {
-      this.timers.shift();
-      this.time = next.dueAt;
-      next.callback();
-      await this.settle();
-    }
-    this.time = Math.max(this.time, time);
+    do await this.settle();
+    while (this.stepTowards(time));
   }
 
   /** Holds time still for work that takes real time, such as a live request. */

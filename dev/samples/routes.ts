@@ -26,3 +26,12 @@ export function secondBySecond(waypoints: Point[], speedKmh: number): Point[] {
 }
 
 export const ALSACE_ROUTE = secondBySecond(Object.values(ALSACE), SPEED_KMH);
+
+/** Out of Saint-Remy-en-Bouzemont-Saint-Genest-et-Isson, to try the layouts. */
+export const LONGEST_NAME_ROUTE = secondBySecond(
+  [
+    { lat: 48.6305, lon: 4.6465 },
+    { lat: 48.7245, lon: 4.5855 },
+  ],
+  SPEED_KMH,
+);
