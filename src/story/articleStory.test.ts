@@ -7,6 +7,11 @@ const founding = 'Alder was founded by Flemish weavers in the 12th century.';
 const food = 'Alder has a cheese festival beside its lighthouse each May.';
 const drama = 'Pirates besieged the town from the cliffs for a winter.';
 const oddity = 'Alder has the nickname Goosetown, after a very curious lawsuit.';
+const castle = 'Alder has a moated castle with a small museum of toys.';
+const siege = 'Pirates burned the harbour of Alder in the 14th century.';
+const name = 'Alder is named after a tree that once shaded its well.';
+const itsName = 'Its name means a wet wood in the speech of the marsh folk.';
+const location = 'Alder lies a good half hour by bicycle from the edge of Dover.';
 const body = [
   whatItIs,
   census,
@@ -40,13 +45,29 @@ describe('a first visit', () => {
   });
 
   test.each([
-    ['historian', founding],
     ['companion', food],
     ['storyteller', drama],
     ['wit', oddity],
-  ] as const)('with time for one fact, the %s tells its own kind', (taste, fact) => {
-    expect(factsOf({ body }, { taste, maxWords: 20 })).toEqual([whatItIs, fact]);
-  });
+  ] as const)(
+    'with time for two facts, the %s adds its own kind to the founding',
+    (taste, fact) => {
+      expect(factsOf({ body }, { taste, maxWords: 30 })).toEqual([whatItIs, founding, fact]);
+    },
+  );
+
+  test.each([
+    ['historian', founding],
+    ['companion', castle],
+    ['storyteller', siege],
+    ['wit', name],
+  ] as const)(
+    'with time for one fact, the %s picks its own among history and sights',
+    (taste, fact) => {
+      const text = { body: [founding, castle, siege, name].join('\n') };
+
+      expect(factsOf(text, { taste, maxWords: 20 })).toEqual([whatItIs, fact]);
+    },
+  );
 
   test('has room for a slight fact only when it suits the persona', () => {
     const landscape = 'Alder lies on a river.';
@@ -74,11 +95,33 @@ describe('a first visit', () => {
     ]);
   });
 
-  test('puts an "It" where it can only mean the town', () => {
-    const history =
-      '== Sights ==\nThe abbey of St. Bee is a gothic landmark.\n== History ==\nIt was founded in 1850.';
+  test('puts an "Its" straight after what the place is', () => {
+    const body = `== Sights ==\n${castle}\n== History ==\n${itsName}`;
 
-    expect(factsOf({ body: history })?.slice(0, 2)).toEqual([whatItIs, 'It was founded in 1850.']);
+    expect(factsOf({ body })).toEqual([whatItIs, itsName, castle]);
+  });
+
+  test('has room for only one "Its"', () => {
+    const summary = `${whatItIs} ${itsName} Its founding is credited to a ferryman and his wife.`;
+
+    expect(factsOf({ summary })).toHaveLength(2);
+  });
+
+  test('adds where the town lies to a story that would be too short', () => {
+    const sentences = [whatItIs, location, 'Alder was founded in 1850.'];
+
+    expect(factsOf({ summary: sentences.join(' ') })).toEqual(sentences);
+  });
+
+  test('does not add where the town lies to a story that is long enough', () => {
+    expect(factsOf({ summary: `${whatItIs} ${location} ${founding}` })).toEqual([
+      whatItIs,
+      founding,
+    ]);
+  });
+
+  test('is not made of where the town lies alone', () => {
+    expect(factsOf({ summary: `${whatItIs} ${location}` })).toBeNull();
   });
 
   test('looks past a hatnote for what the place is', () => {
@@ -158,7 +201,7 @@ describe('a first visit', () => {
       'zh',
       '雾野镇是浙江省南部的一个镇。',
       '人口900人。',
-      '该镇以明代的石桥和每年春天采摘的茶叶闻名。',
+      '当地以明代的石桥和每年春天采摘的茶叶闻名。',
     ],
     [
       'ko',
@@ -211,6 +254,12 @@ describe('a summary', () => {
     expect(isSummaryThin(alder({ summary: `${whatItIs} ${census} ${food}` }), firstVisit)).toBe(
       true,
     );
+  });
+
+  test('with two good facts but no history or sights is thin', () => {
+    const summary = `${whatItIs} ${food} ${oddity}`;
+
+    expect(isSummaryThin(alder({ summary }), firstVisit)).toBe(true);
   });
 
   test('becomes thin once its facts are told', () => {

@@ -1,15 +1,10 @@
 import type { Language } from '../languages/language';
 import type { PresetId } from '../personas/presets';
-import {
-  bodySentences,
-  borrowsSubject,
-  summarySentences,
-  type ArticleSentence,
-} from './articleSentences';
-import { chooseFacts, type Fact } from './chooseFacts';
+import { bodySentences, borrowsSubject, summarySentences } from './articleSentences';
+import { chooseFacts } from './chooseFacts';
 import { findDefinition, shortDefinition } from './definition';
 import { isTooShortToTell, spokenWords } from './length';
-import { rankSentences } from './ranking';
+import { isGood, rankSentences, type RankedSentence } from './ranking';
 import { findReading, withReading, type Reading } from './reading';
 import { joinSentences } from './sentences';
 import { townOf } from './town';
@@ -37,25 +32,20 @@ export interface ArticleStory {
 }
 
 interface Draft {
-  whatItIs: string[];
-  facts: Fact[];
-  reading: Reading | null;
+  story: ArticleStory;
+  chosen: RankedSentence[];
+  isWorthTelling: boolean;
 }
 
 const GOOD_FACTS_IN_A_RICH_SUMMARY = 2;
-// What the place is gets more words when there is little else to tell.
+// What the place is gets more words only when the story would be too short without them.
 const BRIEF_DEFINITION_WORDS = 16;
 const FULL_DEFINITION_WORDS = 26;
 
 /** What the place is, then the best things about it; null when the article has too little to say. */
 export function articleStory(article: ArticleText, wish: StoryWish): ArticleStory | null {
   const draft = draftStory(article, wish);
-  if (!draft) return null;
-  const facts = [...draft.whatItIs, ...draft.facts.map(({ text }) => text)];
-  const isWorthTelling = isReturnVisit(wish)
-    ? draft.facts.some(({ isGood }) => isGood)
-    : !isTooShortToTell(joinSentences(facts, article.language));
-  return isWorthTelling ? { facts, reading: draft.reading } : null;
+  return draft?.isWorthTelling ? draft.story : null;
 }
 
 /** Whether the article's body is worth a request. */
@@ -63,46 +53,47 @@ export function isSummaryThin(article: ArticleText, wish: StoryWish): boolean {
   // Two good facts count even when they are too long to share one story.
   const draft = draftStory({ ...article, body: null }, { ...wish, maxWords: 2 * wish.maxWords });
   if (!draft) return false;
-  return draft.facts.filter(({ isGood }) => isGood).length < GOOD_FACTS_IN_A_RICH_SUMMARY;
+  const hasKeyFact = draft.chosen.some(({ grade }) => grade === 'key');
+  return !hasKeyFact || draft.chosen.filter(isGood).length < GOOD_FACTS_IN_A_RICH_SUMMARY;
 }
 
 /** Null for a page that lists namesakes. */
 function draftStory(
   { language, title, summary, body }: ArticleText,
-  wish: StoryWish,
+  { taste, maxWords, alreadyTold }: StoryWish,
 ): Draft | null {
-  const town = townOf(title, language);
+  const town = townOf(title, language, summary);
   const lead = summarySentences(summary, town);
   if (lead[0]?.cues.disambiguation) return null;
 
-  const sentences = [...lead, ...bodySentences(body ?? '', town)];
-  const ranking = rankSentences(sentences, wish.taste);
+  const ranking = rankSentences([...lead, ...bodySentences(body ?? '', town)], taste);
   const reading = findReading(summary, town) ?? findReading(body ?? '', town);
-  const fits = (texts: string[]) =>
-    spokenWords(withReading(joinSentences(texts, language), reading), language) <= wish.maxWords;
-
   const definition = findDefinition(lead, language);
-  const idealWords = ranking[1]?.isGood ? BRIEF_DEFINITION_WORDS : FULL_DEFINITION_WORDS;
-  const short = definition && !isReturnVisit(wish) && shortDefinition(definition, town, idealWords);
-  const whatItIs = short && fits([short]) ? [short] : [];
-
-  const facts = chooseFacts(ranking, {
+  const isReturnVisit = alreadyTold.length > 0;
+  const listener = {
     town,
-    known: definition ? [definition, ...wish.alreadyTold] : wish.alreadyTold,
-    fits: (texts) => fits([...whatItIs, ...texts]),
-  });
-  return { whatItIs, facts: inSpeakingOrder(facts, sentences), reading };
-}
+    known: definition ? [definition, ...alreadyTold] : alreadyTold,
+    fits: (story: string[]) =>
+      spokenWords(withReading(joinSentences(story, language), reading), language) <= maxWords,
+    isTooShort: (story: string[]) =>
+      !isReturnVisit && isTooShortToTell(joinSentences(story, language)),
+  };
 
-function isReturnVisit({ alreadyTold }: StoryWish): boolean {
-  return alreadyTold.length > 0;
+  const draftWith = (definitionWords: number): Draft => {
+    const whatItIs =
+      definition && !isReturnVisit && shortDefinition(definition, town, definitionWords);
+    const opening = whatItIs && listener.fits([whatItIs]) ? [whatItIs] : [];
+    const chosen = chooseFacts(ranking, { ...listener, opening });
+    const facts = [...opening, ...inSpeakingOrder(chosen)];
+    const isWorthTelling = isReturnVisit ? chosen.some(isGood) : !listener.isTooShort(facts);
+    return { story: { facts, reading }, chosen, isWorthTelling };
+  };
+  const brief = draftWith(BRIEF_DEFINITION_WORDS);
+  return brief.isWorthTelling ? brief : draftWith(FULL_DEFINITION_WORDS);
 }
 
 /** The article's order, except that an "It" comes while it can only mean the town. */
-function inSpeakingOrder(facts: Fact[], article: ArticleSentence[]): Fact[] {
-  return [...facts].sort(
-    ({ sentence: a }, { sentence: b }) =>
-      Number(borrowsSubject(b)) - Number(borrowsSubject(a)) ||
-      article.indexOf(a) - article.indexOf(b),
-  );
+function inSpeakingOrder(facts: RankedSentence[]): string[] {
+  const turn = ({ sentence, index }: RankedSentence) => (borrowsSubject(sentence) ? -1 : index);
+  return [...facts].sort((a, b) => turn(a) - turn(b)).map(({ sentence }) => sentence.text);
 }

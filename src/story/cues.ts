@@ -1,15 +1,15 @@
-import type { Language } from '../languages/language';
+import { isEastAsian, type Language } from '../languages/language';
 import { VOCABULARIES } from '../languages/vocabulary/vocabularies';
 import { listTerms, type Cue } from '../languages/vocabulary/vocabulary';
 import type { Town } from './town';
 
 /** For each kind of term in a text, roughly how many characters in each one starts: 0 is first. */
-export type FoundCues = Partial<Record<Cue, number[]>>;
+export type FoundCues = Partial<Record<Cue | 'townName', number[]>>;
 
 // Hermes interprets regular expressions, so one walk of a letter tree replaces a thousand of them.
 interface LetterTree {
   next: Map<string, LetterTree>;
-  cues?: Cue[];
+  cues?: (keyof FoundCues)[];
 }
 
 const EARLY_CHARACTERS = 30;
@@ -20,21 +20,26 @@ const WORD_GAP = /[\s,.;:!?"“”„«»'’–—-]{2,}|[,.;:!?"“”„«»'
 const trees = new Map<Language, LetterTree>();
 
 /** The town's name counts as a mention of the town and as nothing else: Castle Rock is no castle. */
-export function findCues(text: string, { name, language }: Town): FoundCues {
+export function findCues(text: string, { name, mention, language }: Town): FoundCues {
   const root = trees.get(language) ?? plantTree(language);
   trees.set(language, root);
 
-  const letters = [...comparable(name ? text.replaceAll(name, TOWN_NAME) : text, language)];
+  const letters = [...comparable(name ? text.replace(mention, TOWN_NAME) : text, language)];
   const found: FoundCues = {};
   for (let start = 0; start < letters.length; start++) {
     let end = start;
     let tree = root.next.get(letters[end] ?? '');
-    while (tree) {
-      if (tree.cues) {
-        const position = letters[start] === ' ' ? start : start - 1;
-        for (const cue of tree.cues) (found[cue] ??= []).push(position);
-      }
+    let cues: LetterTree['cues'];
+    while (tree && !tree.cues?.includes('falseFriend')) {
+      if (tree.cues) cues = [...(cues ?? []), ...tree.cues];
       tree = tree.next.get(letters[++end] ?? '');
+    }
+    if (tree) {
+      // The walk stopped on a false friend, whose words all count for nothing.
+      start = end - 1;
+    } else if (cues) {
+      const position = letters[start] === ' ' ? start : start - 1;
+      for (const cue of new Set(cues)) (found[cue] ??= []).push(position);
     }
   }
   return found;
@@ -47,15 +52,15 @@ export function comesEarly(position: number): boolean {
 
 function comparable(text: string, language: Language): string {
   const padded = ` ${text.toLowerCase().replace(NUMBER, '#')} $ `;
-  return VOCABULARIES[language].script === 'latin' ? padded.replace(WORD_GAP, ' ') : padded;
+  return isEastAsian(language) ? padded : padded.replace(WORD_GAP, ' ');
 }
 
 function plantTree(language: Language): LetterTree {
-  const { cues, script } = VOCABULARIES[language];
+  const { cues } = VOCABULARIES[language];
   const root: LetterTree = { next: new Map() };
-  const add = (term: string, cue: Cue) => {
+  const add = (term: string, cue: keyof FoundCues) => {
     let tree = root;
-    for (const letter of script === 'latin' ? withWordEdges(term) : term.replaceAll('_', ' ')) {
+    for (const letter of isEastAsian(language) ? term.replaceAll('_', ' ') : withWordEdges(term)) {
       let branch = tree.next.get(letter);
       if (!branch) tree.next.set(letter, (branch = { next: new Map() }));
       tree = branch;
@@ -64,6 +69,7 @@ function plantTree(language: Language): LetterTree {
   };
 
   add(TOWN_NAME, 'town');
+  add(TOWN_NAME, 'townName');
   for (const cue of Object.keys(cues) as Cue[]) {
     for (const term of listTerms(cues[cue] ?? '')) add(term, cue);
   }

@@ -1,8 +1,9 @@
 import type { Language } from '../languages/language';
 import { shortDefinition } from './definition';
+import { townOf } from './town';
 
 const shorten = (definition: string, language: Language = 'en') =>
-  shortDefinition(definition, { name: 'Alder', language }, 16);
+  shortDefinition(definition, townOf('Alder', language), 16);
 
 test.each<[Language, string, string]>([
   ['en', 'Alder is a town in Kent, with a population of 4,100.', 'Alder is a town in Kent.'],
@@ -36,6 +37,26 @@ test.each<[Language, string, string]>([
     'Alder é uma vila do Minho.',
   ],
   ['nl', 'Alder is een dorp in Drenthe met ruim 800 inwoners.', 'Alder is een dorp in Drenthe.'],
+  [
+    'fr',
+    "Alder est une commune située dans la circonscription administrative du Haut-Rhin et, depuis 2021, dans le territoire de la Collectivité d'Alsace, en région Grand Est.",
+    'Alder est une commune située en région Grand Est.',
+  ],
+  [
+    'ja',
+    'アルデルは、ユタ州にある都市であり、郡庁所在地である。',
+    'アルデルは、ユタ州にある都市。',
+  ],
+  [
+    'zh',
+    '雾野镇，是中华人民共和国浙江省雾山县下辖的一个乡镇级行政单位。',
+    '雾野镇，是浙江省雾山县的一个乡镇。',
+  ],
+  [
+    'ko',
+    '알더는 이탈리아 북부의 코무네이며 인구는 900명이 넘는다.',
+    '알더는 이탈리아 북부의 코무네이다.',
+  ],
   ['ja', 'アルデルは、山あいにある、人口約2000人の村。', 'アルデルは、山あいにある村。'],
   ['zh', '阿尔德是法国的市镇，位于东部，人口737人。', '阿尔德是法国的市镇，位于东部。'],
   [
@@ -58,6 +79,10 @@ test('other names go', () => {
 
 test('a pronunciation outside brackets goes', () => {
   expect(shorten('Alder /ˈɔːldə/ is a port in Fife.')).toBe('Alder is a port in Fife.');
+});
+
+test('the label of a removed pronunciation goes', () => {
+  expect(shorten('Alder Scots pronunciation: is a port in Fife.')).toBe('Alder is a port in Fife.');
 });
 
 test('a distance goes when the sentence has already said where', () => {

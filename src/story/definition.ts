@@ -1,15 +1,17 @@
 import type { Language } from '../languages/language';
 import { VOCABULARIES } from '../languages/vocabulary/vocabularies';
 import type { ArticleSentence } from './articleSentences';
+import { shorterAndShorter } from './clauses';
 import { findCues } from './cues';
 import { spokenWords } from './length';
-import { speakable, tidy } from './speakable';
+import { speakable } from './speakable';
+import { keyThemesIn } from './themes';
 import type { Town } from './town';
 
 interface Version {
   text: string;
   words: number;
-  storyTerms: number;
+  keyThemes: number;
   fillerTerms: number;
   dullTerms: number;
 }
@@ -27,22 +29,23 @@ export function findDefinition(lead: ArticleSentence[], language: Language): str
   const definition = lead
     .slice(0, SENTENCES_SEARCHED)
     .find(({ text, cues }) => !cues.signpost && verb.test(text) && /[.。]["”]?$/.test(text));
-  return definition ? tidy(definition.text) : null;
+  return definition?.text ?? null;
 }
 
-/**
- * The definition without its other names, census and administration; null if it cannot be rid of
- * them. Clauses go from the end only: one from the middle could leave a "which" on the wrong noun.
- */
+/** Without its other names, census and administration; null if it cannot be rid of them. */
 export function shortDefinition(definition: string, town: Town, idealWords: number): string | null {
-  const versions = shorterAndShorter(withoutAsides(definition, town), town.language).flatMap(
+  const { verb, tail } = VOCABULARIES[town.language].definition;
+  const whole = withoutAsides(definition, town);
+  const isA = verb.exec(whole);
+  const minLength = isA ? isA.index + isA[0].length + SHORTEST_NOUN : Infinity;
+  const versions = [whole, ...shorterAndShorter(whole, tail, minLength)].flatMap(
     (text) => tellableVersion(text, town) ?? [],
   );
   const shortest = shortestThatSaysWhere(versions);
   if (!shortest) return null;
 
   const best = versions.find((version, index) => {
-    const endsOnStory = version.storyTerms > (versions[index + 1] ?? shortest).storyTerms;
+    const endsOnStory = version.keyThemes > (versions[index + 1] ?? shortest).keyThemes;
     const isBrisk = version.words <= idealWords && version.dullTerms === shortest.dullTerms;
     return version.fillerTerms === shortest.fillerTerms && (endsOnStory || isBrisk);
   });
@@ -65,21 +68,12 @@ function withoutAsides(definition: string, { name, language }: Town): string {
   const hasOtherNames =
     text[verbAt - 1] === ',' && (subject.includes(name) || name.includes(subject));
   if (hasOtherNames) return subject + text.slice(verbAt);
-  // As in "Redlands /ˈrɛdlᵻndz/ is".
+  // As in "Redlands /ˈrɛdlᵻndz/ is", or "Łódź Polish pronunciation: is".
   const hasBareAside =
-    verbAt > 0 && text.startsWith(name) && !speakable(text.slice(0, verbAt), language);
+    verbAt > 0 &&
+    text.startsWith(name) &&
+    (text[verbAt - 1] === ':' || !speakable(text.slice(0, verbAt), language));
   return hasBareAside ? name + text.slice(verbAt) : text;
-}
-
-function shorterAndShorter(definition: string, language: Language): string[] {
-  const { verb, tail } = VOCABULARIES[language].definition;
-  const isA = verb.exec(definition);
-  if (!tail || !isA) return [definition];
-  const fullStop = definition.endsWith('。') ? '。' : '.';
-  const cuts = [...definition.matchAll(tail)]
-    .filter(({ index }) => index >= isA.index + isA[0].length + SHORTEST_NOUN)
-    .map(({ index }) => definition.slice(0, index).trimEnd() + fullStop);
-  return [definition, ...cuts.reverse()];
 }
 
 function tellableVersion(sentence: string, town: Town): Version | null {
@@ -89,7 +83,7 @@ function tellableVersion(sentence: string, town: Town): Version | null {
   const words = spokenWords(text, town.language);
   const hasStatistics = cues.filler && /\d/.test(text);
   if (words > MAX_WORDS || hasStatistics || cues.crime || cues.disaster || cues.hole) return null;
-  const { fame = [], founding = [], name = [], sights = [], filler = [], dull = [] } = cues;
-  const storyTerms = [fame, founding, name, sights].flat().length;
-  return { text, words, storyTerms, fillerTerms: filler.length, dullTerms: dull.length };
+  const { filler = [], dull = [] } = cues;
+  const keyThemes = keyThemesIn(cues).length;
+  return { text, words, keyThemes, fillerTerms: filler.length, dullTerms: dull.length };
 }

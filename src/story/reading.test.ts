@@ -1,5 +1,6 @@
 import { articleStory } from './articleStory';
 import { findReading, withReading } from './reading';
+import { townOf } from './town';
 
 const wish = { taste: 'companion', maxWords: 75, alreadyTold: [] } as const;
 const rest = 'は、海に面した坂の多い市である。古い灯台とカレーで知られている。';
@@ -34,7 +35,7 @@ test('a reading that the summary lost is taken from the body', () => {
 });
 
 test('the reading of another word is not taken for the name', () => {
-  expect(findReading('霧岳（きりだけ）の麓の町。', { name: '霧野町', language: 'ja' })).toBeNull();
+  expect(findReading('霧岳（きりだけ）の麓の町。', townOf('霧野町', 'ja'))).toBeNull();
 });
 
 test('a longer word that holds the name keeps its kanji', () => {

@@ -1,4 +1,4 @@
-import { VOCABULARIES } from '../languages/vocabulary/vocabularies';
+import { isEastAsian } from '../languages/language';
 import type { Town } from './town';
 import { yearsIn } from './years';
 
@@ -20,7 +20,7 @@ export function gistOf(sentence: string, { name, language }: Town): Gist {
   const text = sentence.replaceAll(name, '').toLowerCase();
   const pieces = [
     ...(text.match(LONG_WORD_OR_NUMBER) ?? []),
-    ...(VOCABULARIES[language].script === 'latin' ? [] : letterPairs(text)),
+    ...(isEastAsian(language) ? letterPairs(text) : []),
   ];
   return { pieces: new Set(pieces), years: yearsIn(text) };
 }

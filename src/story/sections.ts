@@ -1,9 +1,14 @@
 import { findCues } from './cues';
+import { startsLikeSentence } from './sentences';
+import { themesIn } from './themes';
 import type { Town } from './town';
 
 export interface Section {
-  /** A `story` section's heading, or one above it, promises history, sights or the like. */
-  kind: 'story' | 'plain' | 'skipped';
+  /**
+   * A `story` section's heading, or one above it, promises history, sights or the like. An `aside`
+   * stands under what may be the name of some other village or a temple.
+   */
+  kind: 'story' | 'plain' | 'aside' | 'skipped';
   /** 0 for the lead, 2 for `== History ==`, 3 for a section inside that. */
   level: number;
   text: string;
@@ -12,13 +17,16 @@ export interface Section {
 const HEADING = /^(={2,6})([^=]{1,200})={2,6}\s*$/;
 
 // A story takes three sentences, and the phone must not stall on a capital's article to find them.
-const MAX_CHARACTERS_READ = 24_000;
+const MAX_CHARACTERS_READ = 20_000;
 
 /** The sections that may hold a story. Of a very long article, each one's opening part. */
 export function sectionsWorthReading(article: string, town: Town): Section[] {
-  const sections = splitSections(article, town).filter(({ kind }) => kind !== 'skipped');
-  const share = MAX_CHARACTERS_READ / sections.reduce((sum, { text }) => sum + text.length, 0);
-  if (share >= 1) return sections;
+  const sections = splitSections(article, town).filter(
+    ({ kind, text }) => kind !== 'skipped' && text,
+  );
+  const length = sections.reduce((sum, { text }) => sum + text.length, 0);
+  if (length <= MAX_CHARACTERS_READ) return sections;
+  const share = MAX_CHARACTERS_READ / sections.length;
   return sections.map((section) => ({ ...section, text: openingPart(section.text, share) }));
 }
 
@@ -30,7 +38,7 @@ function splitSections(article: string, town: Town): Section[] {
     const [, marks, heading] = HEADING.exec(line) ?? [];
     if (marks && heading) {
       parents = parents.filter(({ level }) => level < marks.length);
-      const kind = kindOfHeading(heading, town) ?? parents.at(-1)?.kind ?? 'plain';
+      const kind = kindOfSection(heading, parents.at(-1), town);
       section = { kind, level: marks.length, text: '' };
       parents.push(section);
       sections.push(section);
@@ -41,13 +49,17 @@ function splitSections(article: string, town: Town): Section[] {
   return sections;
 }
 
-function kindOfHeading(heading: string, town: Town): Section['kind'] | null {
+function kindOfSection(heading: string, parent: Section | undefined, town: Town): Section['kind'] {
   const cues = findCues(heading, town);
   if (cues.storyHeading) return 'story';
-  return cues.skippedHeading ? 'skipped' : null;
+  if (cues.skippedHeading || cues.heraldry || parent?.kind === 'skipped') return 'skipped';
+  if (!parent) return 'plain';
+  const isTopic =
+    themesIn(cues).length > 0 || /\d/.test(heading) || startsLikeSentence(heading, town.language);
+  return isTopic ? parent.kind : 'aside';
 }
 
 /** The ellipsis keeps a sentence that was cut just after "St." from passing as whole. */
-function openingPart(text: string, share: number): string {
-  return `${text.slice(0, text.length * share)}…`;
+function openingPart(text: string, characters: number): string {
+  return text.length <= characters ? text : `${text.slice(0, characters)}…`;
 }

@@ -21,6 +21,7 @@ test.each<[string, Language, string[]]>([
 test.each<[string, Language, string[]]>([
   ['an initial', 'en', ['It grew after World War I.', 'The mill closed.']],
   ['a year', 'de', ['Der Turm fiel 1648.', 'Bauern trugen ihn ab.']],
+  ['an early year', 'de', ['Der Hof entstand 919.', 'Mönche bauten ihn.']],
   ['a unit', 'en', ['The hill rises 300 m.', 'Sheep graze on it.']],
   ['a closing quote', 'en', ['They call it "the Nook."', 'Nobody knows why.']],
 ])('a sentence can end on %s (%s)', (_, language, sentences) => {

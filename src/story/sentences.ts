@@ -52,7 +52,7 @@ function endsSentence(before: string, stop: string, after: string, language: Lan
 
 /** Removing a footnote mark can take the space with it: "in France.The town". */
 function lacksOnlyItsSpace(before: string, after: string): boolean {
-  return /^[A-Z][a-z]/.test(after) && /[a-z\d]{4}$/.test(before);
+  return /[a-z\d]{4}\.[A-Z][a-z]$|다\.[가-힣].$/.test(`${before}.${after.slice(0, 2)}`);
 }
 
 /** The last letter of "J.", "U.S." or "J.-C.", but not the metres of "300 m.". */

@@ -1,4 +1,4 @@
-import type { Language } from '../languages/language';
+import { isEastAsian, type Language } from '../languages/language';
 import { VOCABULARIES } from '../languages/vocabulary/vocabularies';
 import type { Vocabulary } from '../languages/vocabulary/vocabulary';
 
@@ -19,7 +19,7 @@ const CORNER_QUOTES = /[「」『』《》〈〉]/g;
 export function speakable(sentence: string, language: Language): string | null {
   if (hasOpenQuote(sentence)) return null;
   const { script } = VOCABULARIES[language];
-  const text = withUnitsInWords(tidy(sentence), language);
+  const text = withUnitsInWords(withoutCornerQuotes(sentence), language);
   const isJunk =
     UNSPEAKABLE[script].test(text) || UNIT_SYMBOL.test(text) || MARKUP_OR_ADDRESS.test(text);
   return isJunk ? null : text;
@@ -29,24 +29,16 @@ function hasOpenQuote(sentence: string): boolean {
   return (sentence.match(/["“”„«»「」『』]/g)?.length ?? 0) % 2 === 1;
 }
 
-/** Closes the gaps that Wikipedia's removed elements and our removed brackets leave. */
-export function tidy(sentence: string): string {
-  return sentence
-    .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
-    .replace(/[ʻʼ]/g, '’')
-    .replace(/[」』》][「『《]/g, '、')
-    .replace(CORNER_QUOTES, '')
-    .replace(/\s+/g, ' ')
-    .replace(/ (?=[,.、，。])|(?<=[ぁ-ヿ一-鿿、，]) (?=[ぁ-ヿ一-鿿])/g, '')
-    .replace(/[,、，](?=[,.、，。])/g, '');
+function withoutCornerQuotes(sentence: string): string {
+  return sentence.replace(/[」』》][「『《]/g, '、').replace(CORNER_QUOTES, '');
 }
 
 function withUnitsInWords(text: string, language: Language): string {
-  const { units, script } = VOCABULARIES[language];
+  const { units } = VOCABULARIES[language];
   return text.replace(MEASURE, (measure, amount: string, symbol: string, index: number) => {
     const unit = units[symbol];
     if (!unit) return measure;
-    if (script !== 'latin') return amount + unit;
+    if (isEastAsian(language)) return amount + unit;
     // "1 km" and "a 5 km trail" need a singular; the symbol stays, and rules the sentence out.
     const isSingular =
       amount === '1' || (language === 'en' && /\b(?:an?|the|its) $/i.test(text.slice(0, index)));

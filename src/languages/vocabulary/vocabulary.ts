@@ -1,19 +1,25 @@
 /**
  * Words and phrases, separated by commas and matched without regard to case.
- * `*` stands for the rest of a word, `#` for a number and `$` for the end of the sentence.
+ * `*` stands for the rest of a word, `#` for a number, `@` for the town's name and `$` for the end.
  * Japanese, Chinese and Korean terms match inside words too; there `_` stands for a space.
  */
 export type Terms = string;
 
 /** What a sentence can be worth hearing for. */
 export interface Themes {
+  /** What the town is known for. */
   fame: Terms;
+  /** Where its name comes from. */
   name: Terms;
+  /** Its founding or first mention. */
   founding: Terms;
   century: Terms;
+  /** Castles, churches and their like. */
+  landmark: Terms;
+  /** Whatever else there is to see. */
+  sights: Terms;
   history: Terms;
   drama: Terms;
-  sights: Terms;
   /** Food, drink and festivals. */
   food: Terms;
   landscape: Terms;
@@ -22,8 +28,14 @@ export interface Themes {
 }
 
 export interface Cues extends Themes {
-  /** Census, administration, elections, transport and climate: never told. */
+  /** Where the town lies: told only to complete a story that would be too short. */
+  location: Terms;
+  /** Phrases that hold another list's term without its sense, as "Church Street" does. */
+  falseFriend: Terms;
+  /** Census, administration, elections, transport, sport and climate: never told. */
   filler: Terms;
+  /** Never told, and neither is the rest of its paragraph. */
+  heraldry: Terms;
   /** Counts against a sentence without ruling it out. */
   dull: Terms;
   /** Never told. */
@@ -39,8 +51,8 @@ export interface Cues extends Themes {
   sameSubject?: Terms;
   /** Does the same from anywhere in the first few words. */
   townPronoun?: Terms;
-  /** Besides a sight, what the next sentence's "It" could mean instead of the town. */
-  institution?: Terms;
+  /** Brings in something that the next sentence's "It" could mean instead of the town. */
+  rivalSubject?: Terms;
   /** Needs an earlier sentence when it comes first. */
   danglingOpener: Terms;
   /** Needs an earlier sentence when it comes in the first few words. */
@@ -49,6 +61,10 @@ export interface Cues extends Themes {
   backReference: Terms;
   /** Tells a sentence from a list item. */
   verb: Terms;
+  /** Opens a clause that cannot be a sentence by itself. */
+  subordinator?: Terms;
+  /** Does so only straight after a comma. */
+  relativePronoun?: Terms;
   /** What is left where plain text dropped a figure, or where a tail was cut too early. */
   hole: Terms;
   storyHeading: Terms;
@@ -56,6 +72,13 @@ export interface Cues extends Themes {
 }
 
 export type Cue = keyof Cues;
+
+/** A sentence's last clauses, which it is complete and still true without. */
+export interface Tail {
+  start: RegExp;
+  /** Closes what is left. */
+  ending: string;
+}
 
 /** One language's words for reading an article. All the lists are model-written. */
 export interface Vocabulary {
@@ -71,17 +94,19 @@ export interface Vocabulary {
   /** Symbols as they are spoken after a number above one. */
   units: Record<string, string>;
   /** An opening "Moreover," that a sentence means the same without. */
-  connective?: RegExp;
-  /** Census and administrative clauses that can be deleted from any sentence. */
-  fillerClause?: RegExp;
+  connective: RegExp;
+  /** Words further in that can go too: a "however" that answers nothing, or a run of figures. */
+  needless: RegExp[];
+  /** An opening "It" or "This town" that the town's name can replace. */
+  unnamedSubject?: RegExp;
+  tail: Tail;
   /** How to shorten the sentence that says what the place is. */
   definition: {
     /** The "is a". */
     verb: RegExp;
     /** Phrases that can be deleted from its middle. */
     asides: RegExp[];
-    /** Where a clause starts that the sentence is complete without. */
-    tail?: RegExp;
+    tail: Tail;
   };
 }
 
