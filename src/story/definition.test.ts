@@ -29,6 +29,11 @@ test.each<[Language, string, string]>([
     'Alder es un pueblo de Soria, con una población de 90 habitantes.',
     'Alder es un pueblo de Soria.',
   ],
+  [
+    'de',
+    'Alder ist ein Dorf im Wahlkreis Au des Kantons Luzern.',
+    'Alder ist ein Dorf des Kantons Luzern.',
+  ],
   ['it', 'Alder è un comune di 1.320 abitanti del Molise.', 'Alder è un comune del Molise.'],
   ['it', 'Alder è un borgo umbro, con una popolazione di 300 abitanti.', 'Alder è un borgo umbro.'],
   [

@@ -60,7 +60,7 @@ export const de: Vocabulary = {
       reichsdeputationshauptschluss*, rheinbundakte, reichskreis*, gewerbegebiet*, *baugebiet*,
       supermarkt, gemeindeteile, immobilien*, wohnungen, kirchenkreis*, dekanat*, landeskirche,
       pfarrverband*, pfarreiengemeinschaft, gemeindeverband*, landesgrenze, *feuerwehr, sparkasse,
-      zeitung, genossenschaft, erwerbsstruktur`,
+      zeitung, genossenschaft, erwerbsstruktur, arbeitsgemeinschaft, zweckverband*`,
     heraldry: `*wappen, *wappens, blasonierung, symbolisier*, heraldi*, flagge, schildhälfte,
       schildfuß, schildhaupt, dreiberg, wellenbalken, tingierung, schild`,
     dull: `landkreis*, kreis, kreises, *bezirk, amt, amtes, *gericht, kanton*, arrondissement*,
@@ -143,8 +143,7 @@ export const de: Vocabulary = {
     ordinal: /^(?:(?:\d{1,2}\.[/–-])?\d{1,2}[05]?|[IVX]+)$/,
   },
   units: { km: 'Kilometer', m: 'Meter', cm: 'Zentimeter', ha: 'Hektar' },
-  unnamedSubject:
-    /^(?:(?:Sie|Er)(?= (?:ist|war|wird|wurde|hat|hatte|liegt|gilt|besitzt|entstand|erhielt) )|Es(?= liegt ))/,
+  unnamedSubject: /^(?:(?:Sie|Er)(?= (?:\S+te?|war|wird|wurde|entstand) )|Es(?= liegt ))/,
   tail: {
     start:
       /;|, (?:wobei|wo|wodurch|weshalb|woraufhin|darunter) |(?<=gegründet|erwähnt|erbaut|errichtet)(?:,| und) (?!dass|aber|jedoch|doch)| und (?:gehörte?|war|ist|wurde|kam) /g,
@@ -156,7 +155,7 @@ export const de: Vocabulary = {
     verb: / (?:ist|war|sind|liegt) /,
     asides: [
       / mit (?:(?:rund|etwa|ca\.|knapp|über|gut|fast|mehr als|seinen|ihren|heute|derzeit|ungefähr) ){0,2}[\d.\s]{0,12}Einwohnern/,
-      / im (?:Regierungsbezirk|Verwaltungskreis|Arrondissement|Wahlkreis) \S+(?= i[nm] )/,
+      / (?:im (?:Regierungsbezirk|Verwaltungskreis|Arrondissement|Wahlkreis)|in der (?:Samt|Verbands)gemeinde) \S+(?= (?:in|im|des) )/,
       /(?<=Gemeinde) und eine Ortschaft|(?<=eine) politische(?= Gemeinde)/,
     ],
     tail: {

@@ -73,7 +73,8 @@ export const en: Vocabulary = {
       route #, airport, station, school*, post office, headquarter*, part of, suburb*, also, other,
       located at, team, not, no longer, company, club, facilities, residential, services, housing,
       development, annexed, boundar*, officially, amenities, division, u s route, baptist,
-      methodist, congregation*, presbyterian, conservation area, designated`,
+      methodist, congregation*, presbyterian, conservation area, designated, institutions, offices,
+      corridor`,
     crime: `murder*, killed, killing*, shooting*, shot, massacre*, rape*, crime*, criminal*,
       homicide*, terror*, arrest*, convicted, sentenced, kidnap*, lynch*, suicide, drug*, gang,
       gangs, mafia, police, abuse*, genocide, holocaust, concentration camp*, extermination,
@@ -175,11 +176,12 @@ export const en: Vocabulary = {
       /(?<= (?:city|town|village|community)) and (?:a )?(?:civil parish|census-designated place|(?:former )?municipality|electoral ward)(?= in | on | located )/,
       /(?<=\b(?:a|urbanized|unincorporated) )census(?:-designated)? (?=place|town)/,
       /(?<= a )(?:\d\w\w|first|second|third|fourth|fifth)[ -]class (?:component )?/,
+      / with powiat rights| and (?:the )?municipal seat of .{1,40}? Municipality/,
       /(?<= in),? and (?:the )?(?:county|parish) seat of,?/,
     ],
     tail: {
       start:
-        /;|,? (?:and (?:is|was|has|had|forms|serves|lies|its|also|one of|(?:a )?part of|(?:(?:the|an?) (?:\S+ )?|county )?(?:seat|capital|cent(?:re|er)|suburb|most|largest))|as well as|with (?:an?|(?:its |the )?seat|\d\S*|about|around|over)|which|whose|where|that|(?:(?:located|situated|lying) |(?<=, ))(?:(?:about|approximately|around|some|roughly|just|nearly) )?[\d.]+\s(?:km|mi|miles|kilomet\w+)) | within the (?=.*[Mm]etropolitan)|, (?:located|situated|lying|serving|having|making|forming|bordering|part of|and the|but|to the (?:north|south|east|west)\S*) /g,
+        /;|,? (?:and (?:is|was|has|had|forms|serves|lies|its|also|a municipality and|one of|(?:a )?part of|(?:(?:the|an?) (?:\S+ )?|county )?(?:seat|capital|cent(?:re|er)|suburb|most|largest))|as well as|with (?:an?|(?:its |the )?seat|\d\S*|about|around|over)|which|whose|where|that|(?:(?:located|situated|lying) |(?<=, ))(?:(?:about|approximately|around|some|roughly|just|nearly) )?[\d.]+\s(?:km|mi|miles|kilomet\w+)) | within the (?=.*[Mm]etropolitan)|, (?:located|situated|lying|serving|having|making|forming|bordering|part of|and the|but|in the|to the (?:north|south|east|west)\S*) /g,
       ending: '.',
     },
   },

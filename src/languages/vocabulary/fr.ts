@@ -135,7 +135,7 @@ export const fr: Vocabulary = {
     ],
     tail: {
       start:
-        /\s?;|,? (?:et (?:est|fait|compte|(?:le |la )?(?:chef-lieu|siège|centre administratif|capitale))|et de la région administrative|de la municipalité régionale|qui|dont|où|comptant|avec|(?:située? |(?<=, ))(?:environ )?à (?:environ )?[\d,]+\s(?:km|kilomètres)) |, (?:située?|chef-lieu|siège|capitale|faisant|peuplée|ainsi qu\S+|à une \S+aine) /g,
+        /\s?;|,? (?:et (?:est|fait|compte|(?:le |la )?(?:chef-lieu|siège|centre administratif|capitale))|et (?:de )?la région administrative|(?:de|située dans) la municipalité régionale|qui|dont|où|comptant|avec|(?:située? |(?<=, ))(?:environ )?à (?:environ )?[\d,]+\s(?:km|kilomètres)) |, (?:située?|chef-lieu|siège|capitale|faisant|peuplée|aujourd'hui rattachée|à (?:moins|plus) de|ainsi qu\S+|à une \S+aine) /g,
       ending: '.',
     },
   },
