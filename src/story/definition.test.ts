@@ -102,6 +102,13 @@ test('a distance stays when nothing else says where', () => {
   expect(shorten(definition)).toBe(definition);
 });
 
+test('a long way of saying where beats not saying it', () => {
+  const definition =
+    'Alder is a town, lying on the low green hills between the old marsh and the open sea.';
+
+  expect(shorten(definition)).toBe(definition);
+});
+
 test('a long definition keeps a tail that says what the place is known for', () => {
   const definition =
     'Alder is a small town on the north coast of Kent in England, which is famous for its oysters.';

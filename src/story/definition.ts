@@ -38,10 +38,12 @@ export function shortDefinition(definition: string, town: Town, idealWords: numb
   const whole = withoutAsides(definition, town);
   const isA = verb.exec(whole);
   const minLength = isA ? isA.index + isA[0].length + SHORTEST_NOUN : Infinity;
-  const versions = [whole, ...shorterAndShorter(whole, tail, minLength)].flatMap(
-    (text) => tellableVersion(text, town) ?? [],
+  const versions = withoutBareOne(
+    [whole, ...shorterAndShorter(whole, tail, minLength)].flatMap(
+      (text) => tellableVersion(text, town) ?? [],
+    ),
   );
-  const shortest = shortestThatSaysWhere(versions);
+  const shortest = versions.at(-1);
   if (!shortest) return null;
 
   const best = versions.find((version, index) => {
@@ -53,10 +55,10 @@ export function shortDefinition(definition: string, town: Town, idealWords: numb
 }
 
 /** "X is a town 5 miles from Y" beats a bare "X is a town", unless the rest is census. */
-function shortestThatSaysWhere(versions: Version[]): Version | undefined {
+function withoutBareOne(versions: Version[]): Version[] {
   const [shortest, next] = [...versions].reverse();
   const isBare = shortest && shortest.words <= BARE_WORDS;
-  return isBare && next?.fillerTerms === 0 ? next : shortest;
+  return isBare && next?.fillerTerms === 0 ? versions.slice(0, -1) : versions;
 }
 
 function withoutAsides(definition: string, { name, language }: Town): string {

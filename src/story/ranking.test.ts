@@ -36,6 +36,8 @@ test.each<[string, Language, string]>([
   ['a street that is named like a sight', 'en', 'Alder has a bakery on Church Street.'],
   ['a name that nobody can explain', 'en', 'The origin of the name is unknown.'],
   ['a recent event on a lesser theme', 'en', 'In 1998 a bridge was widened in Alder.'],
+  ['a late "ellas"', 'es', 'Todavía hoy se conservan en Alder restos de ellas junto al castillo.'],
+  ['a former district', 'ja', 'かつては霧山郡に属していた。'],
   ['a hatnote', 'en', 'This article is about the medieval town.'],
   ['an unfinished sentence', 'en', 'The famous sights of Alder are:'],
   ['a sentence with a hole', 'en', 'Alder Castle is located at .'],

@@ -5,7 +5,7 @@ import type { Vocabulary } from '../languages/vocabulary/vocabulary';
 // Listing what a voice can say is shorter and safer than listing what it cannot.
 const UNSPEAKABLE: Record<Vocabulary['script'], RegExp> = {
   latin: /[^ -"$&',-;?A-Za-zÀ-ÖØ-öø-ſƠơƯưǍ-ǜȘ-țḀ-ỹ‘’“”„«»–—¡¿£€]/,
-  japanese: /[^ぁ-ヿ一-鿿々〆﨑\dA-Z０-９ 、。，！？,.＝-]/,
+  japanese: /[^ぁ-ヿ一-鿿々〆﨑\dA-Z０-９ 、。，！？,.“”"＝-]/,
   chinese: /[^一-鿿〇\dA-Z０-９ 、。，！？；：,.“”‘’"·‧・—－-]/,
   korean: /[^가-힣\dA-Z ,.!?"'‘’“”·ㆍ-]/,
 };

@@ -21,7 +21,7 @@ export const fr: Vocabulary = {
     history: `moyen âge, médiéva*, romain*, gaulois*, celte*, antiqu*, néolithique, préhistori*,
       âge du bronze, archéolog*, historique*, viking*, seigneurie, duché, empire, dynastie,
       ancienne capitale, plus ancien*, autrefois, jadis, fondateur*, remonte*, colons, charte,
-      seigneur, seigneurs, fief, gallo`,
+      seigneur, seigneurs, fief, gallo, royaume de, fut la capitale, était la capitale`,
     drama: `bataille*, assiég*, conqui*, conquête, guerre*, révolte*, révolution, invasion*, pillé*,
       détruit*, incendié*, reconstruit*, légende*, roi, reine, empereur, chevalier*, templier*,
       cathare*, corsaire*, pirate*, contreband*, trésor, résistance, débarquement`,
@@ -53,7 +53,8 @@ export const fr: Vocabulary = {
       exploitations agricoles, route départementale, route nationale, école primaire, collège,
       lycée, supermarché, centre commercial, communauté urbaine, syndicat, orthodromique,
       vol d'oiseau, communes les plus proches, aire métropolitaine, décret, directive, argileux,
-      la société, journal, pompiers, base palissy, base mérimée, par arrêté, croix de guerre`,
+      la société, journal, pompiers, base palissy, base mérimée, par arrêté, croix de guerre,
+      tonnes`,
     heraldry: `blason*, armoiries, héraldique, de gueules, d'azur à, d'azur au`,
     dull: `administrati*, chef lieu, canton, arrondissement, district, municipalité*, préfecture,
       agglomération, fait partie, # km, kilomètres, au nord, au sud, à l'est, à l'ouest,
@@ -129,13 +130,14 @@ export const fr: Vocabulary = {
   definition: {
     verb: / (?:est|était|sont) /,
     asides: [
+      / en (?:français|castillan)(?=,| est )/,
       /,? (?:peuplée |d['’]une population )?(?:de (?:(?:près|plus|moins) de )?|d['’]environ )\d[\d\s.]{0,12}habitants(?: en \d{4})?/,
       / dans la circonscription administrative .{1,120},(?= en région)/,
       / de \d(?:e|re|ère) classe/,
     ],
     tail: {
       start:
-        /\s?;|,? (?:et (?:est|fait|compte|(?:le |la )?(?:chef-lieu|siège|centre administratif|capitale))|et (?:de )?la région administrative|(?:de|située dans) la municipalité régionale|qui|dont|où|comptant|avec|(?:située? |(?<=, ))(?:environ )?à (?:environ )?[\d,]+\s(?:km|kilomètres)) |, (?:située?|chef-lieu|siège|capitale|faisant|peuplée|aujourd'hui rattachée|à (?:moins|plus) de|ainsi qu\S+|à une \S+aine) /g,
+        /\s?;|,? (?:et (?:est|fait|compte|(?:le |la )?(?:chef-lieu|siège|centre administratif|capitale))|et (?:de )?la région administrative|(?:de|située dans) la municipalité régionale|qui|dont|où|comptant|avec|(?:située? |(?<=, ))(?:environ )?à (?:environ )?[\d,]+\s(?:km|kilomètres)) |, (?:située?|chef-lieu|siège|capitale|faisant|communauté autonome|peuplée|aujourd'hui rattachée|à (?:moins|plus) de|ainsi qu\S+|à une \S+aine) /g,
       ending: '.',
     },
   },

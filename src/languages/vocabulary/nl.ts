@@ -47,7 +47,7 @@ export const nl: Vocabulary = {
       gevoegd, basisschool, basisscholen, supermarkt*, winkelcentrum, bedrijventerrein*,
       industrieterrein*, woonwijk*, nieuwbouw*, forenzen*, provinciale weg, gemeentegrenzen,
       opgenomen in de gemeente, referendum, stemmen, ancien régime, brandweer, dagblad, *woningbouw,
-      huidige vorm`,
+      huidige vorm, voormalige gemeente, opgegaan, winkelaanbod, werkgelegenheid`,
     heraldry: `gemeentewapen, wapenschild, het wapen, dorpswapen, stadswapen, de vlag, heraldi*`,
     dull: `bestuurlijk*, deelgemeente*, arrondissement, kanton, district, hoofdplaats, gemeentehuis,
       deel uit, # km, kilometer, ten noord*, ten zuid*, ten oosten, ten westen, station, luchthaven,
@@ -74,7 +74,7 @@ export const nl: Vocabulary = {
       bovendien, tevens, daar*, uiteindelijk, een ander*, andere, anderen, sommigen, beide,
       het huis, de toren, de familie, het museum, er, nu, ditmaal, nochtans, desondanks, inmiddels,
       intussen, ten slotte, tenslotte, zelfs, bijvoorbeeld, de nieuwe, het nieuwe, het interieur,
-      het schip, hier*, nadien`,
+      het schip, hier*, nadien, de eerste naam, de tweede`,
     earlyReference: `hem, hun, hen, ze, zij, diens, zijn dood, later, toen, weer, beide, door die,
       in die, uit die, op dat, van die`,
     backReference: `hij, dit, deze, laatstgenoemde, echter, daarna, daarom, daardoor, daarvan,
@@ -116,7 +116,7 @@ export const nl: Vocabulary = {
   },
   connective: /^Maar (?=al |nog |pas |in )/,
   needless: [
-    /(?<= is| was| had| heeft) ook(?= )(?<=^[^,;]*)/,
+    /(?<= is| was| had| heeft| staat) (?:ook|verder)(?= )(?<=^[^,;]*)/,
     / (?:echter|eveneens|overigens|trouwens|namelijk|tevens)(?= )(?<=^[^,;]*)/,
   ],
   definition: {

@@ -47,7 +47,7 @@ export const pt: Vocabulary = {
       da população, infraestrutura*, infra estrutura*, saneamento, estabelecimentos, supermercado*,
       ensino, lei provincial, lei municipal, categoria de município, distrito sede,
       região geográfica, regiões geográficas, união das freguesias, agregad*, extinta, faz divisa,
-      domicílios, empregos, per capita, telefôni*, jornal, emissora, agência*`,
+      domicílios, empregos, per capita, telefôni*, jornal, emissora, agência*, toneladas`,
     heraldry: `brasão, heráldic*, escudo, listel`,
     dull: `administrativ*, distrito*, freguesias, sede, comarca, pertence, faz parte, # km,
       quilómetros, quilômetros, a norte, a sul, ao norte, ao sul, a leste, a oeste, estação,
