@@ -38,6 +38,8 @@ test.each<[string, Language, string]>([
   ['a recent event on a lesser theme', 'en', 'In 1998 a bridge was widened in Alder.'],
   ['a late "ellas"', 'es', 'Todavía hoy se conservan en Alder restos de ellas junto al castillo.'],
   ['a former district', 'ja', 'かつては霧山郡に属していた。'],
+  ['the lead-in to a lost quotation', 'en', 'Alder was first mentioned thus:.'],
+  ['a municipal seat', 'en', 'Alder has its seat on a scenic island.'],
   ['a hatnote', 'en', 'This article is about the medieval town.'],
   ['an unfinished sentence', 'en', 'The famous sights of Alder are:'],
   ['a sentence with a hole', 'en', 'Alder Castle is located at .'],

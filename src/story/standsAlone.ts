@@ -5,7 +5,7 @@ import { spokenWords } from './length';
 import { startsLikeSentence } from './sentences';
 
 const WHOLE_START = /^[^a-zß-ÿ,.;:、，・•*–—-]/;
-const WHOLE_END = /[^.][.!。！]\s?["”“»]?$/;
+const WHOLE_END = /[^.:;][.!。！]\s?["”“»]?$/;
 // As in "1642: the castle burns" or "Old mill – built in 1750".
 const LABEL = /^[^:：]{0,40}(?=[:：])|^[^–—]{0,30}(?=\s[–—-]\s[^–—]*$)/;
 const LONG_LINE_WORDS = 12;

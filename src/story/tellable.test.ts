@@ -53,6 +53,10 @@ test('a sentence is not cut before its verb', () => {
   expect(told('The founding of Alder, which drew 900 people, was in May.')).toEqual([]);
 });
 
+test('a sentence is not cut after a word that leads on', () => {
+  expect(told('Alder foi fundada em 1850, assim, tendo 900 habitantes.', 'pt')).toEqual([]);
+});
+
 test('a list of old spellings is cut after the first', () => {
   const first = 'Le nom est attesté sous la forme Alda en 759';
 

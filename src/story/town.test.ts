@@ -6,6 +6,10 @@ test('a town is also mentioned by the first part of its name', () => {
   expect(mentions('Erlen am See', 'Erlen ist alt.')).toEqual(['Erlen']);
 });
 
+test('a town is also mentioned without its article', () => {
+  expect(mentions('Le Verne', 'le port du Verne')).toEqual(['Verne']);
+});
+
 test('a short name is not found inside a longer word', () => {
   expect(mentions('Au', 'Auch Au ist alt.')).toEqual(['Au']);
 });

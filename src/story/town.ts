@@ -11,6 +11,8 @@ export interface Town {
 }
 
 const QUALIFIER = /(?!^)[,，(（][^]*/;
+// The text may say "du Mans" for Le Mans.
+const ARTICLE = /^(?:L[aeo]s?|El) /;
 const BEFORE_FIRST_SMALL_WORD = /^.{4,}?(?=[ -][a-z])/;
 // "Au" is not in "Auch", but "Alder" is in "Alders".
 const WORD_END = '(?:s|er)?(?![a-zß-ÿ])';
@@ -18,7 +20,7 @@ const SPELLING_SLACK = 3;
 
 export function townOf(title: string, language: Language, summary = title): Town {
   const name = spellingIn(summary, title.replace(QUALIFIER, '').trim(), language);
-  const shortName = BEFORE_FIRST_SMALL_WORD.exec(name)?.[0] ?? name;
+  const shortName = (BEFORE_FIRST_SMALL_WORD.exec(name)?.[0] ?? name).replace(ARTICLE, '');
   const mention = new RegExp(`(?:${literal(name)}|${literal(shortName)})${WORD_END}`, 'g');
   return { name, mention, language };
 }

@@ -60,7 +60,7 @@ export const de: Vocabulary = {
       reichsdeputationshauptschluss*, rheinbundakte, reichskreis*, gewerbegebiet*, *baugebiet*,
       supermarkt, gemeindeteile, immobilien*, wohnungen, kirchenkreis*, dekanat*, landeskirche,
       pfarrverband*, pfarreiengemeinschaft, gemeindeverband*, landesgrenze, *feuerwehr, sparkasse,
-      zeitung, genossenschaft, erwerbsstruktur, arbeitsgemeinschaft, zweckverband*, tonnen`,
+      zeitung, genossenschaft, erwerbsstruktur, arbeitsgemeinschaft, zweckverband*, tonnen, ag`,
     heraldry: `blasonierung, symbolisier*, heraldi*, flagge, schildhälfte, schildfuß, schildhaupt,
       dreiberg, wellenbalken, tingierung, schild, *wappen*, hoheitszeichen*`,
     dull: `landkreis*, kreis, kreises, *bezirk, amt, amtes, *gericht, kanton*, arrondissement*,

@@ -93,7 +93,7 @@ export const pt: Vocabulary = {
       atravessa, guarda, ocupa, preserva, reúne, mantém, exibe, pertence`,
     subordinator: `que, quando, embora, enquanto, porque, onde, cujo, cuja, qual, quais`,
     hole: `de $, em $, e $, a $, situado $, situada $, localizado $, localizada $, fica $, é $,
-      que $, o $, aproximadamente $, está $, do $, com $`,
+      que $, o $, aproximadamente $, está $, do $, com $, assim $`,
     storyHeading: `história, toponímia, topônimo, etimologia, património, patrimônio, monumentos,
       cultura, turismo, turísticos, gastronomia, culinária, festas, lendas, curiosidades, nome,
       origem, origens, período, atrações, tradições`,
