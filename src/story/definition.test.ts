@@ -82,6 +82,12 @@ test('other names go', () => {
   );
 });
 
+test('a founding between commas stays', () => {
+  const definition = 'Alder, founded in 1850, is a port in Fife.';
+
+  expect(shorten(definition)).toBe(definition);
+});
+
 test('a pronunciation outside brackets goes', () => {
   expect(shorten('Alder /ˈɔːldə/ is a port in Fife.')).toBe('Alder is a port in Fife.');
 });

@@ -61,11 +61,14 @@ function withoutBareOne(versions: Version[]): Version[] {
   return isBare && next?.fillerTerms === 0 ? versions.slice(0, -1) : versions;
 }
 
-function withoutAsides(definition: string, { name, language }: Town): string {
+function withoutAsides(definition: string, town: Town): string {
+  const { name, language } = town;
   const grammar = VOCABULARIES[language].definition;
   const text = grammar.asides.reduce((rest, aside) => rest.replace(aside, ''), definition);
   const [subject = ''] = text.split(',');
   const verbAt = text.search(grammar.verb);
+  // As in "Irvine, founded in 1971, is".
+  if (findCues(text.slice(0, verbAt), town).founding) return text;
   // As in "Bislig, officially the City of Bislig, is".
   const hasOtherNames =
     text[verbAt - 1] === ',' && (subject.includes(name) || name.includes(subject));

@@ -52,6 +52,7 @@ test.each<[string, Language, string]>([
   ['a fire of long ago', 'en', 'A great fire destroyed the town in 1666.'],
   ['"of this town"', 'fr', 'Le nougat de cette ville est célèbre.'],
   ['a dated church but no town', 'en', 'The church was built in 1210.'],
+  ['a name that starts like "and"', 'ko', '그리스 시대의 유적으로 유명하다.'],
   ['a colon after a verb', 'en', 'Alder has one sight: a castle.'],
   [
     'an unlisted verb',

@@ -24,7 +24,7 @@ export function hasClearTopic(sentence: ArticleSentence): boolean {
 }
 
 export function hasLikelyTopic(sentence: ArticleSentence): boolean {
-  return startsAfresh(sentence) || isAbout(sentence, ['landmark', 'fame']);
+  return startsAfresh(sentence) || isAbout(sentence, ['landmark', 'sights', 'fame']);
 }
 
 function startsAfresh({ opensParagraph, followsTown }: ArticleSentence): boolean {

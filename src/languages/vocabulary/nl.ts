@@ -9,7 +9,7 @@ export const nl: Vocabulary = {
       afgeleid van`,
     founding: `gesticht, stichtte*, voor het eerst, eerste vermelding, vermeld, oudste vermelding*,
       eerste schriftelijke`,
-    century: `eeuw, eeuwen, eeuwse`,
+    century: `eeuw, eeuwen, eeuwse, eeuwenlang*, eeuwenoud*`,
     landmark: `kasteel*, kastelen, burcht, *kerk, kerkje, kathedraal, basiliek, abdij, *klooster,
       paleis`,
     sights: `*kapel, vesting*, fort, stadsmu*, stadspoort*, *toren, belfort, *museum, musea, ruïne*,
