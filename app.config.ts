@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 import packageJson from './package.json';
 import brand from './src/design/brand.json';
 import purposeStrings from './src/languages/purposeStrings.json';
@@ -86,7 +86,19 @@ const config: ExpoConfig = {
 };
 
 // Set last, because expo-task-manager adds a `fetch` mode that we don't use.
-export default withInfoPlist(config, (result) => {
-  result.modResults.UIBackgroundModes = ['audio', 'location'];
-  return result;
-});
+const withBackgroundModes = (base: ExpoConfig) =>
+  withInfoPlist(base, (result) => {
+    result.modResults.UIBackgroundModes = ['audio', 'location'];
+    return result;
+  });
+
+// Otherwise a Bluetooth device or a border crossing restarts the activity, which ends the drive.
+const withSteadyActivity = (base: ExpoConfig) =>
+  withAndroidManifest(base, (result) => {
+    const { $ } = AndroidConfig.Manifest.getMainActivityOrThrow(result.modResults);
+    const handled = `${$['android:configChanges']}|navigation|mcc|mnc`.split('|');
+    $['android:configChanges'] = [...new Set(handled)].join('|');
+    return result;
+  });
+
+export default withSteadyActivity(withBackgroundModes(config));

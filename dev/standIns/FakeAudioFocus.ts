@@ -3,7 +3,12 @@ import type { AudioChange, AudioFocus } from '../../src/speech/audio';
 export class FakeAudioFocus implements AudioFocus {
   isMusicDucked = false;
   isOnCall = false;
+  isMapSpeaking = false;
   private readonly listeners = new Set<(change: AudioChange) => void>();
+
+  async isPromptPlaying() {
+    return this.isMapSpeaking;
+  }
 
   async request() {
     this.isMusicDucked = !this.isOnCall;

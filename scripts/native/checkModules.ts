@@ -3,10 +3,13 @@ import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { globSync, readdirSync, readFileSync } from 'node:fs';
+import subscriberConfig from '../../modules/leftover-location/expo-module.config.json';
 import packageJson from '../../package.json';
 
 registerDynamicLanguage({ kotlin, swift });
+
+const IOS_SUBSCRIBER = 'leftover-location';
 
 type Platform = 'apple' | 'android';
 
@@ -30,7 +33,7 @@ function definedNatively(source: string) {
   };
 }
 
-function checkSource(language: string, source: string, className: string, typeScript: string) {
+function checkSyntax(language: string, source: string): void {
   const errors = parse(language, source)
     .root()
     .findAll({ rule: { kind: 'ERROR' } });
@@ -38,6 +41,10 @@ function checkSource(language: string, source: string, className: string, typeSc
     errors.map((error) => error.text()),
     [],
   );
+}
+
+function checkSource(language: string, source: string, className: string, typeScript: string) {
+  checkSyntax(language, source);
   assert.deepEqual(namesIn(source, /class (\w+) ?: Module/g), [className]);
 
   const defined = definedNatively(source);
@@ -61,6 +68,21 @@ function checkModule(folder: string): void {
   checkSource('kotlin', source, className, read('index.ts'));
 }
 
+function checkSubscriber(): void {
+  const [className] = subscriberConfig.apple.appDelegateSubscribers;
+  const source = readFileSync(`modules/${IOS_SUBSCRIBER}/ios/${className}.swift`, 'utf8');
+  checkSyntax('swift', source);
+  assert.deepEqual(namesIn(source, /class (\w+): ExpoAppDelegateSubscriber/g), [className]);
+
+  // expo-task-manager does not publish the id under which it keeps its tasks.
+  const [appId] = namesIn(source, /forAppId: ("\w+")/g);
+  const library = globSync('node_modules/expo-task-manager/ios/**/*.swift');
+  assert(
+    library.some((file) => readFileSync(file, 'utf8').includes(`${appId}`)),
+    `expo-task-manager no longer uses ${appId}`,
+  );
+}
+
 function linkedModules(platform: Platform): string[] {
   const command = [require.resolve('expo/bin/autolinking'), 'resolve', '-p', platform, '--json'];
   const json = execFileSync(process.execPath, command, { encoding: 'utf8' });
@@ -70,10 +92,11 @@ function linkedModules(platform: Platform): string[] {
 
 /** All that can be checked without a compiler: syntax, names and linking. */
 export function checkModules(): void {
-  const leftOutOnAndroid: string[] = packageJson.expo.autolinking.android.exclude;
+  const leftOutOnAndroid = [IOS_SUBSCRIBER, ...packageJson.expo.autolinking.android.exclude];
   const [apple, android] = [linkedModules('apple'), linkedModules('android')];
   for (const folder of readdirSync('modules')) {
-    checkModule(folder);
+    if (folder === IOS_SUBSCRIBER) checkSubscriber();
+    else checkModule(folder);
     assert(apple.includes(folder), `${folder} is not linked on iOS`);
     assert.equal(
       android.includes(folder),

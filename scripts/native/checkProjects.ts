@@ -44,4 +44,6 @@ export async function checkAndroid(project: string): Promise<void> {
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
   assert.deepEqual(permissions.sort(), ANDROID_PERMISSIONS);
   assert.equal(manifest.application?.[0]?.$['android:allowBackup'], 'false');
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest });
+  assert.match(activity.$['android:configChanges'] ?? '', /navigation\|mcc\|mnc/);
 }

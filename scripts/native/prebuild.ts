@@ -1,6 +1,7 @@
 import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
-import { expo, scratchFolder } from '../expo';
+import { expo } from '../expo';
+import { scratchFolder } from '../scratchFolder';
 
 /** Generates both native projects in a copy, so that a developer's own stay as they are. */
 export function prebuild(): string {

@@ -6,6 +6,7 @@ const RELEASE_ATTEMPTS = 10;
 const RETRY_MS = 200;
 
 export const audioFocus: AudioFocus = {
+  isPromptPlaying: () => Native.isPromptPlaying(),
   request: () => Native.request(),
 
   // iOS refuses for a moment after speech has ended, and until it agrees the music stays ducked.

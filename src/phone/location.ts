@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import type { Fix, LocationListener, LocationSource } from '../places/location';
 import { untilInFront } from './appState';
-import { askPermission, readAccess } from './locationAccess';
+import { askPermission, askToNotify, readAccess } from './locationAccess';
 
 const TASK = 'guide-location';
 
@@ -45,6 +45,7 @@ export function defineLocation(
   );
 
   async function startTask(listener: LocationListener): Promise<void> {
+    await askToNotify();
     // Android refuses to start a foreground service from behind a dialog.
     await untilInFront();
     const { title, body } = notification();

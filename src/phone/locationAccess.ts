@@ -10,9 +10,11 @@ export async function readAccess(): Promise<LocationAccess> {
     Location.hasServicesEnabledAsync(),
   ]);
   const scope = background.granted ? 'background' : 'foreground';
+  // iOS offers "Always" once for good, but expo-location forgets at each launch that it has.
+  const canAskForBackground = Platform.OS === 'android' && background.canAskAgain;
   return {
     permission: foreground.granted ? scope : 'none',
-    canAskAgain: foreground.granted ? background.canAskAgain : foreground.canAskAgain,
+    canAskAgain: foreground.granted ? canAskForBackground : foreground.canAskAgain,
     // Approximate location reports as granted too.
     isPrecise: foreground.android?.accuracy === 'fine' || foreground.ios?.accuracy === 'full',
     isSwitchedOn,
@@ -20,11 +22,11 @@ export async function readAccess(): Promise<LocationAccess> {
 }
 
 export async function askPermission(scope: LocationScope): Promise<void> {
-  if (scope === 'foreground') {
-    await Location.requestForegroundPermissionsAsync();
-    return;
-  }
-  const { granted } = await Location.requestBackgroundPermissionsAsync();
-  // Without it, Android hides the notification that says that the guide is running.
-  if (granted && Platform.OS === 'android') await LocationNext.requestNotificationPermissions();
+  if (scope === 'foreground') await Location.requestForegroundPermissionsAsync();
+  else await Location.requestBackgroundPermissionsAsync();
+}
+
+/** Without it, Android hides the notification that says that the guide is running. */
+export async function askToNotify(): Promise<void> {
+  if (Platform.OS === 'android') await LocationNext.requestNotificationPermissions();
 }

@@ -1,6 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { untilInFront } from './appState';
 
 let hasActivityEnded = false;
 
@@ -10,7 +11,7 @@ let hasActivityEnded = false;
  */
 export function useLiveSpeechEngine(): void {
   useEffect(() => {
-    if (hasActivityEnded) void reloadAppAsync('The speech engine has been shut down');
+    if (hasActivityEnded) void untilInFront().then(() => reloadAppAsync('No speech engine'));
     return () => {
       hasActivityEnded = Platform.OS === 'android';
     };

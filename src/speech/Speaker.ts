@@ -15,8 +15,8 @@ import { Interruptions } from './Interruptions';
 const PHONE_ANSWER_MS = 5 * SECOND_MS;
 // More than twice what a voice takes, so that only one that has gone silent runs out of time.
 const MAX_MS_A_WORD = SECOND_MS;
-// A prompt is over in seconds. Anything longer is a call, and the town is behind us by its end.
-const MAX_INTERRUPTION_MS = 15 * SECOND_MS;
+// A map app's prompt is over by then. Whatever lasts longer is not worth waiting for.
+const MAX_PROMPT_MS = 15 * SECOND_MS;
 
 interface Parts {
   voice: Voice;
@@ -43,8 +43,9 @@ export class Speaker {
 
     return this.inTurn(async () => {
       const hasVoice = await this.ask(() => voice.canSpeak(locale.tagFor(language)));
+      await this.letPromptFinish(cancel);
       if (cancel.aborted) return;
-      if (!hasVoice) {
+      if (hasVoice === false) {
         notices.show({ kind: 'noVoice', language });
         onStart();
         return;
@@ -60,6 +61,14 @@ export class Speaker {
         await this.ask(() => audioFocus.release());
       }
     });
+  }
+
+  private async letPromptFinish(cancel: AbortSignal): Promise<void> {
+    const { audioFocus, deadlines } = this.parts;
+    for (let waited = 0; waited < MAX_PROMPT_MS && !cancel.aborted; waited += SECOND_MS) {
+      if (!(await this.ask(() => audioFocus.isPromptPlaying()))) return;
+      await new Promise<void>((resolve) => deadlines.after(SECOND_MS, resolve));
+    }
   }
 
   /** Sentence by sentence, since Android's voice cannot pause for a map app's prompt. */
@@ -89,7 +98,7 @@ export class Speaker {
   private async regainFocus(interruptions: Interruptions): Promise<boolean> {
     const { audioFocus, deadlines } = this.parts;
     await deadlines
-      .within(MAX_INTERRUPTION_MS, () => interruptions.ended())
+      .within(MAX_PROMPT_MS, () => interruptions.ended())
       .catch(() => interruptions.note('lost'));
     // On iOS an interruption ends the audio session, which has to be asked for again.
     return !interruptions.isOver && Boolean(await this.ask(() => audioFocus.request()));

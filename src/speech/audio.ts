@@ -15,6 +15,8 @@ export interface Voice {
 export type AudioChange = 'interrupted' | 'regained' | 'lost' | 'disconnected';
 
 export interface AudioFocus {
+  /** Whether a map app is speaking, where the phone can tell. */
+  isPromptPlaying(): Promise<boolean>;
   /** Ducks other audio. False while a call has the speakers. */
   request(): Promise<boolean>;
   release(): Promise<void>;

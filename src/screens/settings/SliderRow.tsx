@@ -34,8 +34,8 @@ export function SliderRow({ title, range, value, format, onChange }: Props) {
       </View>
       <Slider
         role="slider"
-        aria-label={title}
-        aria-valuetext={shown}
+        accessibilityLabel={title}
+        accessibilityValue={{ text: shown }}
         minimumValue={range.min}
         maximumValue={range.max}
         step={range.step}

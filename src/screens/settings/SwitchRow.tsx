@@ -15,7 +15,7 @@ export function SwitchRow({ title, isOn, onChange }: Props) {
     <View style={rowStyles.row}>
       <Label style={rowStyles.text}>{title}</Label>
       <Switch
-        aria-label={title}
+        accessibilityLabel={title}
         value={isOn}
         onValueChange={(next) => void onChange(next)}
         trackColor={{ true: accent, false: muted }}
