@@ -1,7 +1,8 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { sum } from './bench/statistics';
-import { expo, scratchFolder } from './expo';
+import { expo } from './expo';
+import { scratchFolder } from './scratchFolder';
 
 interface Metadata {
   fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;

@@ -2,7 +2,6 @@ import { reaction } from 'mobx';
 import { createApp, type App } from '../../src/createApp';
 import type { Narration } from '../../src/narration/narration';
 import { distanceKm, type Point } from '../../src/places/geo';
-import type { Services } from '../../src/services';
 import type { SettingValues } from '../../src/settings/Settings';
 import { withReading } from '../../src/story/reading';
 import { HOUR_MS, SECOND_MS } from '../../src/time/clock';
@@ -20,8 +19,8 @@ export interface Setup {
   startedAt: number;
   settings?: Partial<SettingValues>;
   hasModel?: boolean;
-  /** Services to use in place of the stand-ins. */
-  services?: (standIns: Services) => Partial<Services>;
+  /** Where the databases are kept. Without one they are in memory. */
+  folder?: string;
 }
 
 export interface ToldStory extends Point, Pick<Narration, 'source' | 'language' | 'text'> {
@@ -46,12 +45,11 @@ export class Install {
     readonly clock: SimulatedClock,
   ) {}
 
-  static async open({ startedAt, settings = {}, hasModel = false, services }: Setup) {
+  static async open({ startedAt, settings = {}, hasModel = false, folder }: Setup) {
     const clock = new SimulatedClock(startedAt);
     const world = new World(clock);
     world.model.isInstalled = hasModel;
-    const standIns = { ...world.services, ...nodeServices() };
-    const app = await createApp({ ...standIns, ...services?.(standIns) });
+    const app = await createApp({ ...world.services, ...nodeServices(folder) });
     await app.settings.update(settings);
     return new Install(app, world, clock);
   }

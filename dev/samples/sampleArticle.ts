@@ -7,6 +7,9 @@ import { SAMPLE_TEXTS } from './sampleTexts';
 // As on Wikipedia, few but the cities have a summary that is a story in itself.
 const RICH_SUMMARY_POPULATION = 100_000;
 
+// A real article spells a foreign name in its own script. A sample cannot, so it says "sample".
+const NAME_ABROAD: Partial<Record<Language, string>> = { ja: 'サンプル', zh: '示例镇', ko: '샘플' };
+
 const SAMPLE_LINKS = [
   { href: 'https://town-hall.example/', text: 'Town hall (sample link)' },
   { href: 'https://www.town-hall.example/council', text: 'Council (the same site again)' },
@@ -18,7 +21,10 @@ const SAMPLE_LINKS = [
 
 /** An invented article of the usual shape: a thin summary, and the story further down. */
 export function sampleArticle(place: Place, language: Language): WikiArticle {
-  const text = SAMPLE_TEXTS[language](placeName(place, language));
+  const name = placeName(place, language);
+  const text = SAMPLE_TEXTS[language](
+    /\p{sc=Latin}/u.test(name) ? (NAME_ABROAD[language] ?? name) : name,
+  );
   const [history, sights, links] = text.headings;
   const isRich = place.population >= RICH_SUMMARY_POPULATION;
   const highlights = isRich ? [...text.history.slice(0, 2), ...text.sights.slice(0, 1)] : [];

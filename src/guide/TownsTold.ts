@@ -1,11 +1,15 @@
+import QuickLRU from 'quick-lru';
 import type { BundledPlaces } from '../places/BundledPlaces';
 import { placeId } from '../places/place';
 import type { Town } from '../places/town';
 
+// Ten hours of stories at the usual gap.
+const MAX_TOWNS = 200;
+
 /** The towns of one drive, each known however it is named the next time. */
 export class TownsTold {
-  private readonly byName = new Map<string, Town[]>();
-  private readonly byPlace = new Map<string, Town[]>();
+  private readonly byName = new QuickLRU<string, Town[]>({ maxSize: MAX_TOWNS });
+  private readonly byPlace = new QuickLRU<string, Town[]>({ maxSize: MAX_TOWNS });
 
   constructor(private readonly places: BundledPlaces) {}
 

@@ -1,0 +1,80 @@
+import { startGuidingIn } from '../support/drive';
+import { colmar, hunawihr, strasbourg } from '../support/places';
+import { startWithPages } from '../support/wiki';
+
+async function underWay() {
+  const drive = await startGuidingIn(colmar);
+  await drive.towards(strasbourg, { minutes: 5 });
+  return drive;
+}
+
+test('stories in a ten-minute dead zone still come from Wikipedia', async () => {
+  const drive = await underWay();
+  const before = drive.stories.length;
+
+  drive.loseSignal();
+  await drive.towards(strasbourg, { minutes: 10 });
+
+  const sources = drive.stories.slice(before).map(({ source }) => source);
+  expect(new Set(sources)).toEqual(new Set(['wikipedia']));
+});
+
+test('with signal, a story reads on from the introduction into the body', async () => {
+  const drive = await underWay();
+
+  await drive.towards(strasbourg, { minutes: 3 });
+
+  expect(drive.latest.article.facts.length).toBeGreaterThan(1);
+});
+
+test('nothing is fetched while paused', async () => {
+  const drive = await underWay();
+  await drive.tap('pause');
+  drive.requests = [];
+
+  await drive.towards(strasbourg, { minutes: 20 });
+
+  expect(drive.requests).toEqual([]);
+});
+
+test('fetching stops when the car does', async () => {
+  const drive = await startGuidingIn(colmar);
+  await drive.towards(strasbourg, { seconds: 30 });
+  await drive.wait({ seconds: 5 });
+  drive.requests = [];
+
+  await drive.wait({ minutes: 20 });
+
+  expect(drive.requests).toEqual([]);
+});
+
+test('the same road again takes a tenth of the requests at most', async () => {
+  const drive = await startGuidingIn(colmar);
+  await drive.towards(strasbourg, { minutes: 40 });
+  const firstTime = drive.requests.splice(0).length;
+
+  drive.position = colmar;
+  await drive.startAgainTomorrow();
+  await drive.towards(strasbourg, { minutes: 40 });
+
+  expect(drive.requests.length).toBeLessThanOrEqual(firstTime / 10);
+});
+
+test('a town with no article is not searched for twice', async () => {
+  const drive = await startWithPages(hunawihr, []);
+  drive.requests = [];
+
+  await drive.checkThisTown();
+
+  expect(drive.requests).toEqual([]);
+});
+
+test('Clear history empties the cache', async () => {
+  const drive = await underWay();
+
+  drive.loseSignal();
+  await drive.tap('clearHistory');
+  await drive.checkThisTown();
+
+  expect(drive.latest.source).toBe('template');
+});
