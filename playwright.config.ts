@@ -23,7 +23,8 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${PORT}`,
     url: `http://localhost:${PORT}`,
-    env: { BROWSER: 'none' },
+    // CI turns Metro's file watching off, so that writing a screenshot reloads nothing.
+    env: { BROWSER: 'none', CI: '1' },
     timeout: 180_000,
   },
 });

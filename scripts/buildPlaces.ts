@@ -21,8 +21,8 @@ function toRow(place: Place): PlaceRow {
   return row;
 }
 
-function toAsciiJson(places: Place[]): string {
-  return JSON.stringify(places.map(toRow)).replace(
+function toAsciiJson(value: unknown): string {
+  return JSON.stringify(value).replace(
     /[^ -~]/g,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
@@ -35,8 +35,10 @@ for (const place of places) (cells[cellKey(place)] ??= []).push(place);
 
 const data: PlaceData = {
   regions,
-  cities: toAsciiJson(cities),
-  cells: Object.fromEntries(Object.entries(cells).map(([key, cell]) => [key, toAsciiJson(cell)])),
+  cities: toAsciiJson(cities.map(toRow)),
+  cells: Object.fromEntries(
+    Object.entries(cells).map(([key, cell]) => [key, toAsciiJson(cell.map(toRow))]),
+  ),
 };
-writeFileSync(OUTPUT, `${JSON.stringify(data)}\n`);
+writeFileSync(OUTPUT, `${toAsciiJson(data)}\n`);
 console.log(`${OUTPUT}: ${places.length} places, ${cities.length} of them cities`);

@@ -21,7 +21,7 @@ const DECOY: WikiArticle = {
  */
 export class SampleWiki implements Wiki {
   // Articles are made on demand, so a title is known only once a search has come across it.
-  private readonly byTitle = new QuickLRU<string, Place>({ maxSize: 2000 });
+  private readonly byTitle = new QuickLRU<string, Place>({ maxSize: 1000 });
 
   constructor(private readonly world: World) {}
 
@@ -69,5 +69,5 @@ export class SampleWiki implements Wiki {
 }
 
 function titleOf(name: string, { region, country }: Place): string {
-  return `${name}, ${region ?? country}`;
+  return `${name}, ${region ?? country} (sample)`;
 }

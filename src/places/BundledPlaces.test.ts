@@ -54,7 +54,7 @@ describe.each(Object.entries(REGIONS))('%s', (_, points) => {
       );
     };
 
-    fc.assert(fc.property(points, agrees), { seed: 2027, numRuns: 750 });
+    return fc.assert(fc.property(points, agrees), { seed: 2027, numRuns: 750 });
   });
 
   test('the places within 60 km agree with a plain scan of every place', () => {
@@ -64,7 +64,7 @@ describe.each(Object.entries(REGIONS))('%s', (_, points) => {
     };
 
     const examples = [[{ lat: -16.6, lon: -179.99 }]];
-    fc.assert(fc.property(points, agrees), { seed: 2027, numRuns: 25, examples });
+    return fc.assert(fc.property(points, agrees), { seed: 2027, numRuns: 25, examples });
   });
 });
 

@@ -6,6 +6,7 @@ import { CELL_DEGREES, cellKey, type PlaceData, type PlaceRow } from './placeDat
 
 const MAJOR_CITY_POPULATION = 100_000;
 const MAJOR_CITY_RANGE_KM = 150;
+const HALF_THE_GLOBE_KM = 20_000;
 
 /** The places that ship with the app. Nothing is loaded until the first question. */
 export class BundledPlaces {
@@ -37,13 +38,14 @@ export class BundledPlaces {
   }
 
   nearestCity(point: Point): PlaceAtDistance {
-    return this.cities.all.nearest(point);
+    const city = this.cities.all.nearest(point, HALF_THE_GLOBE_KM);
+    if (!city) throw new Error('The bundled data holds no cities');
+    return city;
   }
 
   /** The city of "Near {city}, {km} km": a major one if any is in range, else the nearest. */
   landmarkCity(point: Point): PlaceAtDistance {
-    const major = this.cities.major.nearest(point);
-    return major.km <= MAJOR_CITY_RANGE_KM ? major : this.nearestCity(point);
+    return this.cities.major.nearest(point, MAJOR_CITY_RANGE_KM) ?? this.nearestCity(point);
   }
 
   private get data(): PlaceData {

@@ -9,7 +9,7 @@ test("every point on the globe lies within its tile's search", () => {
     expect(distanceKm(point, tileOf(point))).toBeLessThanOrEqual(TILE_RADIUS_KM);
   };
 
-  fc.assert(fc.property(fc.record({ lat: degrees(90), lon: degrees(180) }), isCovered), {
+  return fc.assert(fc.property(fc.record({ lat: degrees(90), lon: degrees(180) }), isCovered), {
     seed: 2027,
     numRuns: 5000,
   });

@@ -23,3 +23,11 @@ export async function setDial(page, dial, position) {
   const button = page.getByRole('toolbar').getByRole('button', { name: `${dial}:` });
   while ((await button.getAttribute('aria-label')) !== `${dial}: ${position}`) await button.click();
 }
+
+export async function addPersona(page, name) {
+  await tap(page, 'Add persona');
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await page.getByRole('textbox', { name: 'Style prompt' }).fill('Fond of the sea and of rhyme.');
+  await tap(page, 'Save');
+  await expect(page.getByRole('radio', { name })).toBeVisible();
+}

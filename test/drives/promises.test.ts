@@ -26,29 +26,26 @@ const leg = fc.record({
 
 /** Drives at random, and gives `check` the drive and what each leg began. */
 function forRandomDrives(check) {
-  const property = fc.asyncProperty(
-    fc.array(leg, { minLength: 15, maxLength: 25 }),
-    async (plan) => {
-      const drive = await parkedIn(ALSACE.ribeauville, {
-        settings: { minGapMin: GAP_SECONDS / 60 },
-      });
-      await drive.guide.setWatched(true);
-      await drive.tap('start');
-      const legs = [];
-      for (const { control, hasSignal, hasModel, towards, seconds } of plan) {
-        const known = drive.stories.map(({ id }) => id);
-        drive.world.hasSignal = () => hasSignal;
-        drive.world.model.isInstalled = hasModel;
-        const startedAt = drive.clock.now();
-        if (control) await drive.tap(control);
-        const { status } = drive.guide;
-        await drive.towards(towards, { seconds });
-        const told = drive.stories.filter(({ id }) => !known.includes(id));
-        legs.push({ control, status, startedAt, told, history: drive.stories });
-      }
-      check(drive, legs);
-    },
-  );
+  const property = fc.property(fc.array(leg, { minLength: 15, maxLength: 25 }), async (plan) => {
+    const drive = await parkedIn(ALSACE.ribeauville, {
+      settings: { minGapMin: GAP_SECONDS / 60 },
+    });
+    await drive.guide.setWatched(true);
+    await drive.tap('start');
+    const legs = [];
+    for (const { control, hasSignal, hasModel, towards, seconds } of plan) {
+      const known = drive.stories.map(({ id }) => id);
+      drive.world.hasSignal = () => hasSignal;
+      drive.world.model.isInstalled = hasModel;
+      const startedAt = drive.clock.now();
+      if (control) await drive.tap(control);
+      const { status } = drive.guide;
+      await drive.towards(towards, { seconds });
+      const told = drive.stories.filter(({ id }) => !known.includes(id));
+      legs.push({ control, status, startedAt, told, history: drive.stories });
+    }
+    check(drive, legs);
+  });
   expect.hasAssertions();
   return fc.assert(property, { seed: 2027, numRuns: 25 });
 }
