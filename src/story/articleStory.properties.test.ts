@@ -45,7 +45,7 @@ const wishes = fc.record({
 });
 
 function forEveryStory(check: (facts: string[], article: ArticleText, wish: StoryWish) => void) {
-  fc.assert(
+  return fc.assert(
     fc.property(articles, wishes, (article, wish) => {
       const story = articleStory(article, wish);
       fc.pre(story !== null);
@@ -56,25 +56,25 @@ function forEveryStory(check: (facts: string[], article: ArticleText, wish: Stor
 }
 
 test('no story is longer than it may be', () => {
-  forEveryStory((facts, _, { maxWords }) => {
+  return forEveryStory((facts, _, { maxWords }) => {
     expect(facts.join(' ').split(' ').length).toBeLessThanOrEqual(maxWords);
   });
 });
 
 test('no story holds junk', () => {
-  forEveryStory((facts) => {
+  return forEveryStory((facts) => {
     expect(facts.filter(hasJunk)).toEqual([]);
   });
 });
 
 test('no story holds a word that its article lacks', () => {
-  forEveryStory((facts, { summary, body }) => {
+  return forEveryStory((facts, { summary, body }) => {
     expect(wordsNotIn(`${summary} ${body}`, facts.join(' '), 'en')).toEqual([]);
   });
 });
 
 test('no fact is told twice, however often the car returns', () => {
-  forEveryStory((facts, article, wish) => {
+  return forEveryStory((facts, article, wish) => {
     const alreadyTold: string[] = [];
     for (
       let next: string[] | undefined = facts;

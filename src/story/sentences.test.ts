@@ -45,7 +45,7 @@ test('splitting loses nothing but spaces', () => {
   const unit = fc.constantFrom(...'aZ1町 \n.。!?"」»', 'St.', 'The ');
   const withoutSpaces = (text: string) => text.replace(/\s/g, '');
 
-  fc.assert(
+  return fc.assert(
     fc.property(
       fc.string({ unit, size: 'medium' }),
       fc.constantFrom(...LANGUAGES),
