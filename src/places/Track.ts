@@ -30,7 +30,8 @@ export class Track {
   add(fix: Fix): boolean {
     const [latest] = this.fixes;
     if (this.isStale(fix) || (fix.accuracyM ?? 0) > MAX_INACCURACY_M) return false;
-    if (latest && fix.time <= latest.time) return false;
+    // Batches overlap. A fix from much further back means that the phone's clock has been set.
+    if (latest && fix.time <= latest.time && latest.time - fix.time <= MAX_AGE_MS) return false;
 
     if (latest && !isDrivable(latest, fix)) {
       // One jump is a stray. Two that agree mean that it was the track that was wrong.

@@ -6,11 +6,11 @@ import { comesEarly, findCues, type FoundCues } from './cues';
 import { sectionsWorthReading, type Section } from './sections';
 import { splitSentences } from './sentences';
 import { tidy } from './tidy';
-import type { Town } from './town';
+import type { ArticleTown } from './articleTown';
 
 export interface ArticleSentence {
   text: string;
-  town: Town;
+  town: ArticleTown;
   cues: FoundCues;
   section: Section['kind'] | 'summary';
   opensParagraph: boolean;
@@ -23,12 +23,12 @@ const MAX_SENTENCE_CHARACTERS = 700;
 // After "The town has a castle", "It" is the castle.
 const OTHER_SUBJECTS: Cue[] = ['landmark', 'sights', 'food', 'rivalSubject'];
 
-export function summarySentences(summary: string, town: Town): ArticleSentence[] {
+export function summarySentences(summary: string, town: ArticleTown): ArticleSentence[] {
   return bodySentences(summary, town).map((sentence) => ({ ...sentence, section: 'summary' }));
 }
 
 /** The sentences in order and without brackets, each with what its words and surroundings say. */
-export function bodySentences(body: string, town: Town): ArticleSentence[] {
+export function bodySentences(body: string, town: ArticleTown): ArticleSentence[] {
   return sectionsWorthReading(body, town)
     .flatMap((section) => sectionSentences(section, town))
     .map(withSubjectNamed);
@@ -45,7 +45,7 @@ export function borrowsSubject({ cues }: ArticleSentence): boolean {
   return cues.sameSubject?.[0] === 0 || (comesEarly(pronounAt) && pronounAt < townAt);
 }
 
-function sectionSentences(section: Section, town: Town): ArticleSentence[] {
+function sectionSentences(section: Section, town: ArticleTown): ArticleSentence[] {
   const sentences: ArticleSentence[] = [];
   // A subsection is often about one church or person, named only in its heading.
   let followsTown = section.level <= 2;

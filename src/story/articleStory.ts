@@ -7,7 +7,7 @@ import { isTooShortToTell, spokenWords } from './length';
 import { isGood, rankSentences, type RankedSentence } from './ranking';
 import { findReading, withReading, type Reading } from './reading';
 import { joinSentences } from './sentences';
-import { townOf } from './town';
+import { townOf } from './articleTown';
 
 export interface ArticleText {
   language: Language;

@@ -1,10 +1,10 @@
 import { borrowsSubject } from './articleSentences';
 import { isGood, type RankedSentence } from './ranking';
 import { gistOf, repeats } from './repeats';
-import type { Town } from './town';
+import type { ArticleTown } from './articleTown';
 
 interface Listener {
-  town: Town;
+  town: ArticleTown;
   /** Sentences that must not be told again, in these words or similar ones. */
   known: readonly string[];
   /** What the place is; empty when the story goes without. */

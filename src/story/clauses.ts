@@ -1,6 +1,6 @@
 import type { Tail } from '../languages/vocabulary/vocabulary';
 import { findCues } from './cues';
-import type { Town } from './town';
+import type { ArticleTown } from './articleTown';
 
 /**
  * The sentence with one clause after another taken off its end. A clause in the middle stays,
@@ -14,7 +14,7 @@ export function shorterAndShorter(sentence: string, tail: Tail, minLength = 1): 
 }
 
 /** "The abbey, which is old" and "When the abbey was new" are both still waiting for their verb. */
-export function hasMainClause(text: string, town: Town): boolean {
+export function hasMainClause(text: string, town: ArticleTown): boolean {
   return text.split(/[,，]/).some((clause, index) => {
     const { verb, subordinator, relativePronoun } = findCues(clause, town);
     const isRelative = index > 0 && relativePronoun?.[0] === 0;

@@ -1,7 +1,7 @@
 import { isEastAsian, type Language } from '../languages/language';
 import { VOCABULARIES } from '../languages/vocabulary/vocabularies';
 import { listTerms, type Cue } from '../languages/vocabulary/vocabulary';
-import type { Town } from './town';
+import type { ArticleTown } from './articleTown';
 
 /** For each kind of term in a text, roughly how many characters in each one starts: 0 is first. */
 export type FoundCues = Partial<Record<Cue | 'townName', number[]>>;
@@ -20,7 +20,7 @@ const WORD_GAP = /[\s,.;:!?"“”„«»'’–—-]{2,}|[,.;:!?"“”„«»'
 const trees = new Map<Language, LetterTree>();
 
 /** The town's name counts as a mention of the town and as nothing else: Castle Rock is no castle. */
-export function findCues(text: string, { name, mention, language }: Town): FoundCues {
+export function findCues(text: string, { name, mention, language }: ArticleTown): FoundCues {
   const root = trees.get(language) ?? plantTree(language);
   trees.set(language, root);
 

@@ -1,6 +1,6 @@
 import type { Language } from '../languages/language';
 import { shortDefinition } from './definition';
-import { townOf } from './town';
+import { townOf } from './articleTown';
 
 const shorten = (definition: string, language: Language = 'en') =>
   shortDefinition(definition, townOf('Alder', language), 16);

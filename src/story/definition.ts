@@ -6,7 +6,7 @@ import { findCues } from './cues';
 import { spokenWords } from './length';
 import { speakable } from './speakable';
 import { keyThemesIn } from './themes';
-import type { Town } from './town';
+import type { ArticleTown } from './articleTown';
 
 interface Version {
   text: string;
@@ -33,7 +33,11 @@ export function findDefinition(lead: ArticleSentence[], language: Language): str
 }
 
 /** Without its other names, census and administration; null if it cannot be rid of them. */
-export function shortDefinition(definition: string, town: Town, idealWords: number): string | null {
+export function shortDefinition(
+  definition: string,
+  town: ArticleTown,
+  idealWords: number,
+): string | null {
   const { verb, tail } = VOCABULARIES[town.language].definition;
   const whole = withoutAsides(definition, town);
   const isA = verb.exec(whole);
@@ -61,7 +65,7 @@ function withoutBareOne(versions: Version[]): Version[] {
   return isBare && next?.fillerTerms === 0 ? versions.slice(0, -1) : versions;
 }
 
-function withoutAsides(definition: string, town: Town): string {
+function withoutAsides(definition: string, town: ArticleTown): string {
   const { name, language } = town;
   const grammar = VOCABULARIES[language].definition;
   const text = grammar.asides.reduce((rest, aside) => rest.replace(aside, ''), definition);
@@ -81,7 +85,7 @@ function withoutAsides(definition: string, town: Town): string {
   return hasBareAside ? name + text.slice(verbAt) : text;
 }
 
-function tellableVersion(sentence: string, town: Town): Version | null {
+function tellableVersion(sentence: string, town: ArticleTown): Version | null {
   const text = speakable(sentence, town.language);
   if (!text) return null;
   const cues = findCues(text, town);

@@ -1,7 +1,7 @@
 import type { Language } from '../languages/language';
 import { bodySentences } from './articleSentences';
 import { rankSentences } from './ranking';
-import { townOf } from './town';
+import { townOf } from './articleTown';
 
 function worthTelling(body: string, language: Language = 'en', name = 'Alder'): string[] {
   const ranking = rankSentences(bodySentences(body, townOf(name, language)), 'companion');

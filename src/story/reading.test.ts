@@ -1,6 +1,6 @@
 import { articleStory } from './articleStory';
 import { findReading, withReading } from './reading';
-import { townOf } from './town';
+import { townOf } from './articleTown';
 
 const wish = { taste: 'companion', maxWords: 75, alreadyTold: [] } as const;
 const rest = 'は、海に面した坂の多い市である。古い灯台とカレーで知られている。';

@@ -1,4 +1,4 @@
-import type { Town } from './town';
+import type { ArticleTown } from './articleTown';
 
 /** How a Japanese place name is pronounced, which a voice cannot tell from its kanji. */
 export interface Reading {
@@ -12,7 +12,7 @@ const ENDS_AN_AREA = /[都道府県郡]/;
 const EXTENDS_A_NAME = /[立内外民長役街場制域議営]/;
 
 /** The reading in an article's first words, as in 横須賀市（よこすかし）. */
-export function findReading(lead: string, town: Town): Reading | null {
+export function findReading(lead: string, town: ArticleTown): Reading | null {
   if (town.language !== 'ja') return null;
   const [, written, kana] = NAME_THEN_KANA.exec(lead.slice(0, 500)) ?? [];
   if (!written || !kana || !KANJI.test(written) || !written.includes(town.name)) return null;

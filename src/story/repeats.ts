@@ -1,5 +1,5 @@
 import { isEastAsian } from '../languages/language';
-import type { Town } from './town';
+import type { ArticleTown } from './articleTown';
 import { yearsIn } from './years';
 
 /** What a sentence says, in a form that survives small changes of wording. */
@@ -16,7 +16,7 @@ const PARTLY = 0.3;
 // Fewer pieces than this, as in "X is a town in Bavaria", turn up in other facts by chance.
 const DISTINCTIVE_PIECES = 5;
 
-export function gistOf(sentence: string, { name, language }: Town): Gist {
+export function gistOf(sentence: string, { name, language }: ArticleTown): Gist {
   const text = sentence.replaceAll(name, '').toLowerCase();
   const pieces = [
     ...(text.match(LONG_WORD_OR_NUMBER) ?? []),

@@ -1,7 +1,7 @@
 import { findCues } from './cues';
 import { startsLikeSentence } from './sentences';
 import { themesIn } from './themes';
-import type { Town } from './town';
+import type { ArticleTown } from './articleTown';
 
 export interface Section {
   /**
@@ -20,7 +20,7 @@ const HEADING = /^(={2,6})([^=]{1,200})={2,6}\s*$/;
 const MAX_CHARACTERS_READ = 20_000;
 
 /** The sections that may hold a story. Of a very long article, each one's opening part. */
-export function sectionsWorthReading(article: string, town: Town): Section[] {
+export function sectionsWorthReading(article: string, town: ArticleTown): Section[] {
   const sections = splitSections(article, town).filter(
     ({ kind, text }) => kind !== 'skipped' && text,
   );
@@ -30,7 +30,7 @@ export function sectionsWorthReading(article: string, town: Town): Section[] {
   return sections.map((section) => ({ ...section, text: openingPart(section.text, share) }));
 }
 
-function splitSections(article: string, town: Town): Section[] {
+function splitSections(article: string, town: ArticleTown): Section[] {
   let section: Section = { kind: 'plain', level: 0, text: '' };
   let parents: Section[] = [];
   const sections = [section];
@@ -49,7 +49,11 @@ function splitSections(article: string, town: Town): Section[] {
   return sections;
 }
 
-function kindOfSection(heading: string, parent: Section | undefined, town: Town): Section['kind'] {
+function kindOfSection(
+  heading: string,
+  parent: Section | undefined,
+  town: ArticleTown,
+): Section['kind'] {
   const cues = findCues(heading, town);
   if (cues.storyHeading) return 'story';
   if (cues.skippedHeading || cues.heraldry || parent?.kind === 'skipped') return 'skipped';

@@ -1,7 +1,7 @@
 import type { Language } from '../languages/language';
 import { bodySentences } from './articleSentences';
 import { tellable } from './tellable';
-import { townOf } from './town';
+import { townOf } from './articleTown';
 
 function told(sentence: string, language: Language = 'en'): string[] {
   return bodySentences(sentence, townOf('Alder', language)).flatMap(

@@ -80,7 +80,7 @@ export class WikipediaApi {
   }
 
   async body(wiki: Language, title: string, budget: Budget): Promise<string> {
-    const params = { titles: title, prop: 'extracts', explaintext: '1' };
+    const params = { titles: title, redirects: '1', prop: 'extracts', explaintext: '1' };
     const [page] = await this.pages(wiki, budget, params);
     return page?.extract ?? '';
   }

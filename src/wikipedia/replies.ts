@@ -61,7 +61,11 @@ export const sectionsReply = actionReply
   .extend({
     parse: z.object({
       tocdata: z
-        .object({ sections: z.array(z.object({ line: z.string(), index: z.string() })) })
+        .object({
+          sections: z.array(
+            z.object({ line: z.string().default(''), index: z.string().default('') }),
+          ),
+        })
         .nullish(),
     }),
   })

@@ -3,7 +3,7 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import { temporaryFolder } from '../support/files';
 
 function drive(...args) {
-  return spawnSync(process.execPath, ['--import', 'tsx', 'scripts/drive.ts', ...args], {
+  return spawnSync(process.execPath, ['--require', 'tsx/cjs', 'scripts/drive.ts', ...args], {
     encoding: 'utf8',
   });
 }

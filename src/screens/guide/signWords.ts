@@ -8,7 +8,7 @@ export function signpost(
   { place, km }: PlaceAtDistance,
   { language, distanceUnit }: SettingValues,
 ) {
-  const distance = `${roundedDistance(km, distanceUnit)}\u00a0${distanceUnit}`;
+  const distance = `${roundedDistance(km, distanceUnit)} ${distanceUnit}`;
   return { name: placeName(place, language), distance };
 }
 

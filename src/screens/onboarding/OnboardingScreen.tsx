@@ -11,6 +11,7 @@ import { SPACE } from '../../design/theme';
 import { useApp } from '../appContext';
 import { PrivacyNote } from '../PrivacyNote';
 import { Screen } from '../Screen';
+import { PageDots } from './PageDots';
 
 export function OnboardingScreen() {
   const { guide, settings, text } = useApp();
@@ -60,7 +61,7 @@ export function OnboardingScreen() {
           ))}
         </ScrollView>
         <View style={styles.footer}>
-          <Label colour="muted">{onboarding.page(page + 1, cards.length)}</Label>
+          <PageDots page={page} count={cards.length} />
           <Button
             isPrimary
             label={isLast ? onboarding.finish : onboarding.next}

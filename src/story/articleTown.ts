@@ -2,7 +2,7 @@ import type { Language } from '../languages/language';
 import { VOCABULARIES } from '../languages/vocabulary/vocabularies';
 
 /** Whose article is being read, and in which language. */
-export interface Town {
+export interface ArticleTown {
   /** As the article's text has it, so without the title's ", Virginia" or "(Manche)". */
   name: string;
   /** Finds the name in a text, also as "Alphen" for Alphen aan den Rijn. */
@@ -18,7 +18,7 @@ const BEFORE_FIRST_SMALL_WORD = /^.{4,}?(?=[ -][a-z])/;
 const WORD_END = '(?:s|er)?(?![a-zß-ÿ])';
 const SPELLING_SLACK = 3;
 
-export function townOf(title: string, language: Language, summary = title): Town {
+export function townOf(title: string, language: Language, summary = title): ArticleTown {
   const name = spellingIn(summary, title.replace(QUALIFIER, '').trim(), language);
   const shortName = (BEFORE_FIRST_SMALL_WORD.exec(name)?.[0] ?? name).replace(ARTICLE, '');
   const mention = new RegExp(`(?:${literal(name)}|${literal(shortName)})${WORD_END}`, 'g');

@@ -1,4 +1,4 @@
-import { townOf } from './town';
+import { townOf } from './articleTown';
 
 const mentions = (title: string, text: string) => text.match(townOf(title, 'de').mention) ?? [];
 
