@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { basics } from '../src/phone/basics';
@@ -22,7 +22,8 @@ const services: Services = {
   ...basics,
   ...world.services,
   voice: new AudibleVoice(world.voice),
-  openSql: (fileName) => openDatabaseAsync(fileName),
+  openSql: openDatabaseAsync,
+  deleteSql: deleteDatabaseAsync,
 };
 
 function turn(dial: Dial): void {

@@ -31,11 +31,11 @@ export type App = Awaited<ReturnType<typeof createApp>>;
 
 /** The only wiring. Rejects where the database cannot be opened. */
 export async function createApp(services: Services) {
-  const { clock, openSql } = services;
+  const { clock } = services;
   // Location updates outlive the process that asked for them, but guiding does not.
   await services.location.stop();
   const location = new LocationFeed(services.location, await services.location.readAccess());
-  const database = await openDatabase(openSql, services.sha256);
+  const database = await openDatabase(services.openSql, services.sha256);
 
   const notices = new Notices();
   const locale = new PhoneLocale(services.languageTags);
@@ -53,13 +53,13 @@ export async function createApp(services: Services) {
   const personas = new Personas({ ...basics, stored: database.personas });
   const history = new History({ ...basics, stored: database.narrations });
 
-  const cache = new DiskCache(openSql, clock);
+  const cache = new DiskCache(services);
   const api = new WikipediaApi(new WikipediaHttp(basics), locale);
   const wikipedia = new CachedWikipedia(api, cache);
   const fetchAhead = new FetchAhead({ ...basics, wikipedia });
   const relatedLinks = new RelatedLinks({ ...basics, api, history });
 
-  const researcher = new Researcher({ clock, wikipedia, history });
+  const researcher = new Researcher({ ...basics, wikipedia, history });
   const reteller = new Reteller(services.model, basics.deadlines);
   const narrator = new Narrator({ ...basics, researcher, reteller, history, personas });
   const lines = new Lines(settings, locale);
@@ -68,7 +68,7 @@ export async function createApp(services: Services) {
   const telling = {
     whereabouts,
     track: new Track(clock),
-    drafts: new Drafts(narrator, settings),
+    drafts: new Drafts(narrator, settings, clock),
     storyteller: new Storyteller({ speaker: new Speaker(basics), history, notices }),
   };
   const guide = new Guide({

@@ -4,7 +4,7 @@ import type { LocationSource } from './places/location';
 import type { PlaceData } from './places/placeData';
 import type { ReverseGeocoder } from './places/TownLookup';
 import type { AudioFocus, Voice } from './speech/audio';
-import type { OpenSql } from './storage/sql';
+import type { DeleteSql, OpenSql } from './storage/sql';
 import type { Clock } from './time/clock';
 import type { Fetch } from './wikipedia/WikipediaHttp';
 
@@ -18,6 +18,7 @@ export interface Services {
   voice: Voice;
   audioFocus: AudioFocus;
   openSql: OpenSql;
+  deleteSql: DeleteSql;
   loadPlaceData: () => PlaceData;
   weather: () => WeatherSnapshot | null;
   /** The phone's preferred languages, as BCP 47 tags. */

@@ -2,7 +2,9 @@ export const HANG = () => new Promise(() => {});
 
 export const FAIL = () => Promise.reject(new Error('The geocoder failed'));
 
-export const town = (city) => async () => ({ city, country: 'FR' });
+export const town =
+  (city, country = 'FR') =>
+  async () => ({ city, country });
 
 /** Gives these answers in turn, and then the last one for ever. */
 export function scriptedGeocoder(...answers) {

@@ -1,4 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import type { Services } from '../../src/services';
@@ -22,6 +23,7 @@ export function nodeSql(folder?: string): OpenSql {
 export function nodeServices(folder?: string) {
   return {
     openSql: nodeSql(folder),
+    deleteSql: async (fileName) => (folder ? rmSync(path.join(folder, fileName)) : undefined),
     newId: () => randomUUID(),
     sha256: async (text) => hash('sha256', text),
     languageTags: () => ['en'],

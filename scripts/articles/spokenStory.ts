@@ -6,7 +6,7 @@ import { joinSentences } from '../../src/story/sentences';
 import type { Article } from './readArticles';
 
 const GREETING_WORDS = 15;
-export const MAX_WORDS_AFTER_GREETING = MAX_STORY_WORDS - GREETING_WORDS;
+const MAX_WORDS_AFTER_GREETING = MAX_STORY_WORDS - GREETING_WORDS;
 
 /** A first visit's story without its greeting. As in the app, only a thin summary gets its body. */
 export function spokenStory({ lang, title, lead, text }: Article, taste: PresetId): string | null {

@@ -1,6 +1,5 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { BundledPlaces } from '../places/BundledPlaces';
-import { isDriving, type Course } from '../places/course';
 import { townNear, type Town } from '../places/town';
 import type { Track } from '../places/Track';
 import type { Settings } from '../settings/Settings';
@@ -45,11 +44,11 @@ export class Announcer {
   }
 
   /** While the geocoder gives no town, each sample proposes a bundled place. */
-  proposeNearby(aim: Aim, course: Course): void {
-    const { whereabouts, places, settings } = this.parts;
+  proposeNearby(aim: Aim): void {
+    const { whereabouts, track, places, settings } = this.parts;
     const close = whereabouts.geocoded ? [] : places.closeTo(aim.point);
     // A car that stands still arrives nowhere, so its further neighbours are not told in turn.
-    const town = (isDriving(course) ? close : close.slice(0, 1))
+    const town = (track.isUnderWay ? close : close.slice(0, 1))
       .map(({ place }) => townNear(place, settings.values.language))
       .find((candidate) => !this.told.has(candidate));
     this.nearby = town ? { ...aim, town } : null;
@@ -64,7 +63,7 @@ export class Announcer {
     const telling = await drafts.about(town, this.told.isEmpty ? 'start' : 'arrival');
     // Asked again, because the car has moved on while the story was written.
     if (!telling || storyteller.isBusy || this.stepFor(proposal) !== 'tell') return;
-    await storyteller.tell(telling, town, 'auto', () => this.noteTold(town));
+    await storyteller.tell(telling, 'auto', () => this.noteTold(town));
   }
 
   private get proposal(): Proposal | null {

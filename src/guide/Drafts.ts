@@ -3,9 +3,14 @@ import type { Narrator, Telling } from '../narration/Narrator';
 import type { Cue } from '../narration/occasion';
 import type { Town } from '../places/town';
 import type { Settings } from '../settings/Settings';
+import { MINUTE_MS, type Clock } from '../time/clock';
+
+// A story can wait out a long call, by when the signal or the time of day may have changed.
+const MAX_AGE_MS = 2 * MINUTE_MS;
 
 interface Draft {
   key: string;
+  begunAt: number;
   controller: AbortController;
   telling: Promise<Telling | null>;
 }
@@ -18,6 +23,7 @@ export class Drafts {
   constructor(
     private readonly narrator: Narrator,
     private readonly settings: Settings,
+    private readonly clock: Clock,
   ) {}
 
   get isWriting(): boolean {
@@ -27,10 +33,16 @@ export class Drafts {
   /** Writes the story unless it is in hand already. Null if it is discarded meanwhile. */
   about(town: Town, cue: Cue): Promise<Telling | null> {
     const key = JSON.stringify([town.relation, town.name, town.region, cue, this.settings.values]);
-    if (this.current?.key !== key) {
+    const now = this.clock.now();
+    if (this.current?.key !== key || now - this.current.begunAt > MAX_AGE_MS) {
       this.discard();
       const controller = new AbortController();
-      this.current = { key, controller, telling: this.write(town, cue, controller.signal) };
+      this.current = {
+        key,
+        begunAt: now,
+        controller,
+        telling: this.write(town, cue, controller.signal),
+      };
     }
     return this.current.telling;
   }

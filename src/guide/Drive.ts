@@ -1,8 +1,10 @@
 import { makeObservable, observable, runInAction } from 'mobx';
-import { isDriving, type Course } from '../places/course';
+import type { Lines } from '../narration/Lines';
+import type { Fix } from '../places/location';
 import type { Deadlines } from '../time/Deadlines';
 import type { FetchAhead } from '../wikipedia/FetchAhead';
 import { Announcer, type AnnouncerParts } from './Announcer';
+import type { LocationFeed } from './LocationFeed';
 import { ParkingWatch } from './ParkingWatch';
 import type { Aim } from './timing';
 import type { TownCheck } from './TownCheck';
@@ -10,6 +12,8 @@ import type { TownCheck } from './TownCheck';
 export interface DriveParts extends AnnouncerParts {
   townCheck: TownCheck;
   fetchAhead: FetchAhead;
+  location: LocationFeed;
+  lines: Lines;
   deadlines: Deadlines;
 }
 
@@ -20,14 +24,14 @@ export class Drive {
   status: GuideStatus = 'guiding';
   readonly announcer: Announcer;
   private readonly parking: ParkingWatch;
+  private hasGreeted = false;
 
   constructor(
     private readonly parts: DriveParts,
-    onParked: () => void,
+    private readonly onParked: () => void,
   ) {
-    const mayAnnounce = () => this.status === 'guiding' && !parts.townCheck.isPreparing;
-    this.announcer = new Announcer(parts, mayAnnounce);
-    this.parking = new ParkingWatch(parts.deadlines, onParked);
+    this.announcer = new Announcer(parts, () => this.maySpeak);
+    this.parking = new ParkingWatch(parts.deadlines, () => this.onNoMovement());
     makeObservable(this, { status: observable });
   }
 
@@ -37,20 +41,37 @@ export class Drive {
     if (status === 'idle') this.parking.stop();
   }
 
-  onFix({ fix }: Course): Promise<void> {
+  /** The line at Start. It carries Wikipedia's credit, so it waits out a call and is not lost. */
+  async greet(): Promise<void> {
+    const { storyteller, lines } = this.parts;
+    if (this.hasGreeted || !this.maySpeak || storyteller.isBusy) return;
+    await storyteller.tell({ line: lines.start() }, 'auto', () => (this.hasGreeted = true));
+  }
+
+  async onFix(fix: Fix): Promise<void> {
     this.parking.note(fix);
-    return this.announcer.announce();
+    await Promise.all([this.greet(), this.announcer.announce()]);
   }
 
-  async onSample(aim: Aim, course: Course): Promise<void> {
-    this.announcer.proposeNearby(aim, course);
-    await Promise.all([this.announcer.announce(), this.fetchAhead(course)]);
+  async onSample(aim: Aim): Promise<void> {
+    this.announcer.proposeNearby(aim);
+    await Promise.all([this.announcer.announce(), this.fetchAhead()]);
   }
 
-  private async fetchAhead(course: Course): Promise<void> {
+  private get maySpeak(): boolean {
+    return this.status === 'guiding' && !this.parts.townCheck.isPreparing;
+  }
+
+  private async fetchAhead(): Promise<void> {
     const { fetchAhead, drafts, track } = this.parts;
-    const { road } = track;
     if (this.status !== 'guiding' || drafts.isWriting) return;
-    if (road && isDriving(road) && isDriving(course)) await fetchAhead.follow(road);
+    if (track.road && track.isUnderWay) await fetchAhead.follow(track.road);
+  }
+
+  private onNoMovement(): void {
+    const { location, track } = this.parts;
+    // Behind a map app, foreground-only guiding gets no fixes, however fast the car is going.
+    if (location.problem === 'foregroundOnly' && !track.course) this.parking.restart();
+    else this.onParked();
   }
 }

@@ -1,19 +1,15 @@
 import { observable, runInAction } from 'mobx';
 import type { History } from '../magazine/History';
-import type { Lines } from '../narration/Lines';
 import type { Script } from '../narration/narration';
 import type { Notices } from '../notices/Notices';
 import type { LocationListener } from '../places/location';
 import type { DiskCache } from '../storage/DiskCache';
 import { Drive, type DriveParts, type GuideStatus } from './Drive';
 import { Follower } from './Follower';
-import type { LocationFeed } from './LocationFeed';
 
 interface Parts extends DriveParts {
-  location: LocationFeed;
   history: History;
   cache: DiskCache;
-  lines: Lines;
   notices: Notices;
 }
 
@@ -32,7 +28,7 @@ export class Guide {
   };
 
   constructor(private readonly parts: Parts) {
-    this.follower = new Follower(parts.track, parts.whereabouts);
+    this.follower = new Follower(parts);
   }
 
   get status(): GuideStatus {
@@ -54,8 +50,7 @@ export class Guide {
     this.parts.notices.dismiss('stoppedParked', 'stoppedNoLocation');
 
     await this.syncLocation();
-    if (drive.status !== 'guiding') return;
-    if (!this.parts.storyteller.isBusy) await this.parts.storyteller.say(this.parts.lines.start());
+    await drive.greet();
   }
 
   stop(): Promise<void> {
@@ -88,12 +83,12 @@ export class Guide {
 
   play(script: Script): Promise<void> {
     this.hush();
-    return this.parts.storyteller.say(script);
+    return this.parts.storyteller.tell({ line: script }, 'manual');
   }
 
   /** Cancels whatever is being written or spoken. */
   hush(): void {
-    this.parts.townCheck.end();
+    this.parts.townCheck.stopPreparing();
     this.parts.drafts.discard();
     this.parts.storyteller.cancel();
   }

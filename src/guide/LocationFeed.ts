@@ -37,14 +37,8 @@ export class LocationFeed {
 
   /** Shows the phone's prompts: foreground first, then background. */
   async askPermissions(): Promise<void> {
-    for (const [held, next] of [
-      ['none', 'foreground'],
-      ['foreground', 'background'],
-    ] as const) {
-      // A prompt that cannot be shown counts as refused.
-      if (this.access.permission === held) await this.source.askPermission(next).catch(() => {});
-      await this.readAccess();
-    }
+    if (this.access.permission === 'none') await this.ask('foreground');
+    if (this.access.permission === 'foreground') await this.ask('background');
   }
 
   /** Reads the permissions afresh. Resolves to whether updates are now running. */
@@ -67,8 +61,15 @@ export class LocationFeed {
     return this.access.permission === 'background' ? wanted : 'foreground';
   }
 
+  private async ask(scope: LocationScope): Promise<void> {
+    // A prompt that cannot be shown counts as refused.
+    await this.source.askPermission(scope).catch(() => {});
+    await this.readAccess();
+  }
+
   private async readAccess(): Promise<void> {
-    const access = await this.source.readAccess();
+    // A failed read must not keep Stop from turning location off.
+    const access = await this.source.readAccess().catch(() => this.access);
     runInAction(() => (this.access = access));
   }
 }

@@ -3,7 +3,7 @@ import type { Fix } from '../places/location';
 import { MINUTE_MS } from '../time/clock';
 import type { Deadlines } from '../time/Deadlines';
 
-export const PARKED_MINUTES = 45;
+const PARKED_MS = 45 * MINUTE_MS;
 const MOVED_M = 100;
 
 /** The fixes of a parked car wander, the more so the less accurate they are. */
@@ -33,8 +33,8 @@ export class ParkingWatch {
     this.cancelWait();
   }
 
-  private restart(): void {
+  restart(): void {
     this.cancelWait();
-    this.cancelWait = this.deadlines.after(PARKED_MINUTES * MINUTE_MS, this.onParked);
+    this.cancelWait = this.deadlines.after(PARKED_MS, this.onParked);
   }
 }

@@ -3,7 +3,6 @@ import type { History } from '../magazine/History';
 import type { Script, Trigger } from '../narration/narration';
 import type { Telling } from '../narration/Narrator';
 import type { Notices } from '../notices/Notices';
-import type { Town } from '../places/town';
 import type { Speaker } from '../speech/Speaker';
 
 interface Parts {
@@ -26,37 +25,29 @@ export class Storyteller {
   }
 
   /** A story is stored as speech starts, so that one cut short can be replayed. */
-  async tell(telling: Telling, town: Town, trigger: Trigger, onStart: () => void): Promise<void> {
-    let saving: Promise<void> | undefined;
-    await this.perform('story' in telling ? telling.story : telling.line, trigger, () => {
-      onStart();
-      if ('story' in telling) saving = this.parts.history.add(telling.story, town, trigger);
-    });
-    await saving;
-  }
+  async tell(telling: Telling, trigger: Trigger, onStart?: () => void): Promise<void> {
+    const { speaker, history, notices } = this.parts;
+    const script = 'story' in telling ? telling.story : telling.line;
+    this.cancel();
+    const controller = new AbortController();
+    this.current = controller;
 
-  /** Says what the user asked to hear, and stores nothing. */
-  say(script: Script): Promise<void> {
-    return this.perform(script, 'manual');
+    let saving: Promise<void> | undefined;
+    const hasStarted = await speaker.say(script, controller.signal, () => {
+      runInAction(() => (this.speaking = script));
+      onStart?.();
+      if ('story' in telling) saving = history.add(telling.story, telling.town, trigger);
+    });
+    if (this.current === controller) {
+      this.cancel();
+      if (!hasStarted && trigger === 'manual') notices.show({ kind: 'audioBusy' });
+    }
+    await saving;
   }
 
   cancel(): void {
     this.current?.abort();
     this.current = null;
     runInAction(() => (this.speaking = null));
-  }
-
-  private async perform(script: Script, trigger: Trigger, onStart?: () => void): Promise<void> {
-    this.cancel();
-    const controller = new AbortController();
-    this.current = controller;
-    await this.parts.speaker.say(script, controller.signal, () => {
-      runInAction(() => (this.speaking = script));
-      onStart?.();
-    });
-    if (this.current !== controller) return;
-
-    if (!this.speaking && trigger === 'manual') this.parts.notices.show({ kind: 'audioBusy' });
-    this.cancel();
   }
 }

@@ -15,34 +15,33 @@ interface Parts {
 
 /** Check This Town: tells the current town now, whatever the gap. */
 export class TownCheck {
-  private readonly pending = observable.box<symbol | null>(null);
+  private readonly preparing = observable.box<AbortController | null>(null, { deep: false });
 
   constructor(private readonly parts: Parts) {}
 
   get isPreparing(): boolean {
-    return this.pending.get() !== null;
+    return this.preparing.get() !== null;
   }
 
   async run(onStart: (town: Town) => void): Promise<void> {
     const { whereabouts, track, drafts, storyteller } = this.parts;
-    const thisCheck = Symbol();
-    const isCancelled = () => this.pending.get() !== thisCheck;
-    runInAction(() => this.pending.set(thisCheck));
+    const controller = new AbortController();
+    runInAction(() => this.preparing.set(controller));
 
     const { course } = track;
     if (course) await whereabouts.moveTo(course, aimFrom(course));
-    if (isCancelled()) return;
+    if (controller.signal.aborted) return;
 
     const town = whereabouts.townOnRequest;
     const telling = town && (await drafts.about(town, 'request'));
-    if (isCancelled()) return;
+    if (controller.signal.aborted) return;
 
-    this.end();
-    if (town && telling) await storyteller.tell(telling, town, 'manual', () => onStart(town));
+    this.stopPreparing();
+    if (town && telling) await storyteller.tell(telling, 'manual', () => onStart(town));
   }
 
-  /** Ends the preparing, so that a late answer is ignored. */
-  end(): void {
-    runInAction(() => this.pending.set(null));
+  stopPreparing(): void {
+    this.preparing.get()?.abort();
+    runInAction(() => this.preparing.set(null));
   }
 }

@@ -13,6 +13,7 @@ const PREPARING_MS = 5 * SECOND_MS;
 const AIM_AHEAD_MS = 12 * SECOND_MS;
 /** In a bend a straight line soon leaves the road, and borders often run beside roads. */
 const AIM_AHEAD_IN_BEND_MS = 5 * SECOND_MS;
+const SPARSEST_FIXES_MS = 2 * MINUTE_MS;
 const CONFIRM_AFTER_MS = 3 * SECOND_MS;
 const THERE_KM = 0.1;
 /** Allows for braking and gentle bends. */
@@ -39,7 +40,7 @@ export function aimFrom(course: Course): Aim {
   const { from, fix, isInBend } = course;
   const aheadMs = isInBend ? AIM_AHEAD_IN_BEND_MS : AIM_AHEAD_MS;
   // Where fixes are sparse, nothing can be confirmed before the next one.
-  const msToNextFix = Math.min(fix.time - from.time, MINUTE_MS);
+  const msToNextFix = Math.min(fix.time - from.time, SPARSEST_FIXES_MS);
   const expectedAt = fix.time + Math.max(aheadMs, msToNextFix);
   return { takenAt: fix.time, expectedAt, point: positionAt(course, expectedAt) };
 }

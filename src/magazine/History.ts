@@ -2,7 +2,7 @@ import { observable, runInAction } from 'mobx';
 import type { ArticleCredit, LinkItem, Narration, Story, Trigger } from '../narration/narration';
 import type { Notices } from '../notices/Notices';
 import { distanceKm } from '../places/geo';
-import type { Town } from '../places/town';
+import { centreOf, type Town } from '../places/town';
 import { TOWN_RADIUS_KM } from '../places/TownLookup';
 import { patch, type Mirror } from '../storage/Mirror';
 import { reportSave } from '../storage/reportSave';
@@ -83,7 +83,7 @@ export class History {
     const { name: placeName, region, country, lat, lon } = town;
     const now = new Date(clock.now()).toISOString();
     const source = town.relation === 'in' ? 'reverse' : 'bundled';
-    const map = mapLink(placeName, town.place ?? town);
+    const map = mapLink(placeName, centreOf(town));
     return {
       ...story,
       id: newId(),

@@ -2,19 +2,19 @@ import type { PhoneLocale } from '../languages/PhoneLocale';
 import type { History } from '../magazine/History';
 import type { Personas } from '../personas/Personas';
 import type { BundledPlaces } from '../places/BundledPlaces';
-import type { Town } from '../places/town';
+import { centreOf, type Town } from '../places/town';
 import type { Settings } from '../settings/Settings';
 import { joinSentences } from '../story/sentences';
 import type { Clock } from '../time/clock';
 import type { Script, Story } from './narration';
-import { inLanguage, type Cue, type Occasion } from './occasion';
+import { forArticle, type Cue, type Occasion } from './occasion';
 import type { Findings, Researcher } from './Researcher';
 import type { Reteller } from './Reteller';
 import { currentWeather, timeOfDay, type WeatherSnapshot } from './surroundings';
 import { bundledFacts, closingLines, openingLine, returnLine } from './template';
 
 /** A story, or for a town with nothing new to tell, one short line that is not kept. */
-export type Telling = { story: Story } | { line: Script };
+export type Telling = { story: Story; town: Town } | { line: Script };
 
 interface Parts {
   researcher: Researcher;
@@ -47,11 +47,14 @@ export class Narrator {
     }
 
     const facts = findings?.facts ?? bundledFacts(occasion);
-    const retold = mode === 'auto' ? await reteller.retell(facts, occasion, signal) : null;
-    if (retold) return storyOf('ondevice', retold, occasion, findings);
-    if (findings) {
-      return storyOf('wikipedia', facts, inLanguage(findings.language, occasion), findings);
-    }
+    const asRead =
+      findings &&
+      forArticle({ ...occasion, town: findings.town }, findings.language, findings.title);
+    // The model retells even an English article in the guide language.
+    const asRetold = { ...occasion, town: asRead?.town ?? town };
+    const retold = mode === 'auto' ? await reteller.retell(facts, asRetold, signal) : null;
+    if (retold) return storyOf('ondevice', retold, asRetold, findings);
+    if (asRead) return storyOf('wikipedia', facts, asRead, findings);
     return storyOf('template', [...facts, ...closingLines(occasion)], occasion, null);
   }
 
@@ -65,7 +68,7 @@ export class Narrator {
       language,
       written: locale.written(language),
       distanceUnit,
-      nearestCity: places.nearestCity(town.place ?? town),
+      nearestCity: places.nearestCity(centreOf(town)),
       weather: currentWeather(weather(), clock.now()),
       timeOfDay: timeOfDay(clock.now()),
       turn: this.turn++,
@@ -93,5 +96,5 @@ function storyOf(
     personaId: persona.id,
     personaName: persona.name,
   };
-  return { story };
+  return { story, town: findings?.town ?? occasion.town };
 }

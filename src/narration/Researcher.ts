@@ -1,22 +1,28 @@
 import type { Language } from '../languages/language';
 import type { History } from '../magazine/History';
+import type { BundledPlaces } from '../places/BundledPlaces';
+import { namesFor, townNear, type Town } from '../places/town';
 import { articleStory, isSummaryThin, type ArticleStory } from '../story/articleStory';
 import { SECOND_MS, type Clock } from '../time/clock';
 import type { CachedWikipedia } from '../wikipedia/CachedWikipedia';
 import { findTitle } from '../wikipedia/findTitle';
 import type { Budget } from '../wikipedia/WikipediaHttp';
 import type { ArticleCredit } from './narration';
-import { inLanguage, type Occasion } from './occasion';
+import { forArticle, type Occasion } from './occasion';
 import { wordsAfterOpening } from './template';
 
 // For all of a story's requests together. Six seconds are 200 m of motorway.
 const WIKIPEDIA_BUDGET_MS = 6 * SECOND_MS;
 
-export type Findings = ArticleCredit & ArticleStory;
+export interface Findings extends ArticleCredit, ArticleStory {
+  /** The place whose article it is. */
+  town: Town;
+}
 
 interface Parts {
   wikipedia: CachedWikipedia;
   history: History;
+  places: BundledPlaces;
   clock: Clock;
 }
 
@@ -24,26 +30,44 @@ interface Parts {
 export class Researcher {
   constructor(private readonly parts: Parts) {}
 
-  /** From the guide language's article, or else the English one. Null if neither can be had. */
+  /** Null where there is no article, nothing new in it, no signal, no time left or a bad reply. */
   async research(occasion: Occasion, signal: AbortSignal): Promise<Findings | null> {
-    const { wikipedia, history, clock } = this.parts;
-    const budget = { dueAt: clock.now() + WIKIPEDIA_BUDGET_MS, signal };
-    try {
-      for (const language of new Set<Language>([occasion.language, 'en'])) {
-        const title = await findTitle(wikipedia, occasion.town, language, budget);
-        if (!title) continue;
+    const budget = { dueAt: this.parts.clock.now() + WIKIPEDIA_BUDGET_MS, signal };
+    return this.firstFindings(occasion, budget).catch(() => null);
+  }
 
-        const told = history.factsToldFrom({ title, language });
-        const read = (leaveOut: string[]) =>
-          this.read(title, inLanguage(language, occasion), leaveOut, budget);
-        const findings = await read(told);
-        if (findings) return findings;
-        if (told.length > 0) return occasion.cue === 'request' ? await read([]) : null;
-      }
-    } catch {
-      // No signal, no time left or a bad reply: on down the chain.
+  private async firstFindings(occasion: Occasion, budget: Budget): Promise<Findings | null> {
+    const { wikipedia, history } = this.parts;
+    for (const { town, language } of this.articlesToTry(occasion)) {
+      const title = await findTitle(wikipedia, town, language, budget);
+      if (!title) continue;
+
+      const told = history.factsToldFrom({ title, language });
+      const read = async (leaveOut: string[]) => {
+        const story = await this.read(
+          title,
+          forArticle({ ...occasion, town }, language, title),
+          leaveOut,
+          budget,
+        );
+        return story && { ...story, town, title, language };
+      };
+      const findings = await read(told);
+      if (findings) return findings;
+      if (told.length > 0) return occasion.cue === 'request' ? read([]) : null;
     }
     return null;
+  }
+
+  /** The guide language's article, then the English one. */
+  private articlesToTry({ town, language }: Occasion) {
+    // Abroad, the geocoder gives a Japanese guide a name in kana, which English titles and bundled
+    // places cannot be matched with. The place close by is then the next best thing.
+    const isUnmatchable = namesFor('en', town).length === 0;
+    const close = isUnmatchable ? this.parts.places.closeTo(town).slice(0, 1) : [];
+    const towns = [town, ...close.map(({ place }) => townNear(place, language))];
+    const languages = [...new Set<Language>([language, 'en'])];
+    return towns.flatMap((each) => languages.map((wiki) => ({ town: each, language: wiki })));
   }
 
   private async read(title: string, occasion: Occasion, alreadyTold: string[], budget: Budget) {
@@ -58,7 +82,6 @@ export class Researcher {
     const body = isSummaryThin(article, wish)
       ? await wikipedia.body(language, title, budget).catch(() => null)
       : null;
-    const story = articleStory({ ...article, body }, wish);
-    return story && { ...story, title, language };
+    return articleStory({ ...article, body }, wish);
   }
 }

@@ -2,8 +2,9 @@ import type { Language, WrittenLanguage } from '../languages/language';
 import type { TimeOfDay, WeatherCondition } from '../languages/phrasebooks/phrasebook';
 import type { Persona } from '../personas/persona';
 import type { DistanceUnit } from '../places/distanceUnit';
+import { withoutQualifier } from '../places/names';
 import type { PlaceAtDistance } from '../places/place';
-import type { Town } from '../places/town';
+import { namesFor, type Town } from '../places/town';
 
 /** Why a story is told: the drive began here, the car came in, or the user asked. */
 export type Cue = 'start' | 'arrival' | 'request';
@@ -23,7 +24,9 @@ export interface Occasion {
   turn: number;
 }
 
-/** The occasion as it is when an article in another language is read out. */
-export function inLanguage(language: Language, occasion: Occasion): Occasion {
-  return language === occasion.language ? occasion : { ...occasion, language, written: language };
+/** The occasion for reading an article out: in its language, with a name that its voice can say. */
+export function forArticle(occasion: Occasion, language: Language, title: string): Occasion {
+  const [name = withoutQualifier(title)] = namesFor(language, occasion.town);
+  const written = language === occasion.language ? occasion.written : language;
+  return { ...occasion, language, written, town: { ...occasion.town, name } };
 }

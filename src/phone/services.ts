@@ -7,7 +7,7 @@ import { clock } from './clock';
 import { geocoder } from './geocoder';
 import { defineLocation } from './location';
 import { model } from './model';
-import { openSql } from './sql';
+import { deleteSql, openSql } from './sql';
 import { voice } from './voice';
 
 export function phoneServices(): Services {
@@ -21,6 +21,7 @@ export function phoneServices(): Services {
     voice,
     audioFocus,
     openSql,
+    deleteSql,
     loadPlaceData,
     // No weather provider is bound: it would be one more party that learns the route.
     weather: () => null,

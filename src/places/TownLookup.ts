@@ -5,7 +5,7 @@ import type { Deadlines } from '../time/Deadlines';
 import type { BundledPlaces } from './BundledPlaces';
 import type { Point } from './geo';
 import { bareName } from './names';
-import { namesOf, type Place } from './place';
+import { namesOf, type PlaceAtDistance } from './place';
 import type { Town } from './town';
 
 export interface Address {
@@ -52,15 +52,21 @@ export class TownLookup {
     if (!address?.city) return null;
 
     const { city: name, country } = address;
-    const neighbours = places.within({ lat, lon }, TOWN_RADIUS_KM).map(({ place }) => place);
-    const place = namesake(name, neighbours);
+    const wanted = bareName(name);
+    const [nearest, ...others] = places
+      .within({ lat, lon }, TOWN_RADIUS_KM)
+      .filter(
+        ({ place }) =>
+          (!country || place.country === country) && namesOf(place).map(bareName).includes(wanted),
+      );
+    const hasTwin = nearest !== undefined && others.some((other) => isTwin(other, nearest));
+    const place = nearest && !hasTwin ? nearest.place : null;
     // A neighbour may lie across a border, so only the town's own region is trusted.
     const region = place?.region ?? null;
-    return { relation: 'in', name, language, lat, lon, region, country, place };
+    return { relation: 'in', name, language, lat, lon, region, country, place, hasTwin };
   }
 }
 
-function namesake(name: string, places: Place[]): Place | null {
-  const wanted = bareName(name);
-  return places.find((place) => namesOf(place).some((own) => bareName(own) === wanted)) ?? null;
+function isTwin(other: PlaceAtDistance, nearest: PlaceAtDistance): boolean {
+  return other.place.region !== nearest.place.region && other.km < 2 * nearest.km;
 }

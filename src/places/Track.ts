@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS, type Clock } from '../time/clock';
-import { speedKmh, type Course, type Leg } from './course';
+import { isDriving, speedKmh, type Course, type Leg } from './course';
 import { bearing } from './geo';
 import type { Fix } from './location';
 
@@ -18,18 +18,36 @@ function isDrivable(from: Fix, fix: Fix): boolean {
   return fix.time > from.time && speedKmh({ from, fix }) <= MAX_SPEED_KMH;
 }
 
+interface Arrival {
+  at: number;
+  stamp: number;
+}
+
+/** Stamps that are all late by the same amount are no old fixes: the phone's clock is fast. */
+function isStale({ at, stamp }: Arrival, last: Arrival | undefined): boolean {
+  if (at - stamp <= MAX_AGE_MS) return false;
+  if (!last) return true;
+  const waited = at - last.at;
+  return Math.abs(stamp - last.stamp - waited) >= waited / 2;
+}
+
 /** The last few minutes of believable fixes. */
 export class Track {
   /** Newest first. */
   private fixes: Fix[] = [];
   private stray: Fix | null = null;
+  private believedAt = -Infinity;
+  private lastArrival?: Arrival;
 
   constructor(private readonly clock: Clock) {}
 
   /** Returns whether the fix was believed. */
   add(fix: Fix): boolean {
     const [latest] = this.fixes;
-    if (this.isStale(fix) || (fix.accuracyM ?? 0) > MAX_INACCURACY_M) return false;
+    const arrival = { at: this.clock.now(), stamp: fix.time };
+    const isOld = isStale(arrival, this.lastArrival);
+    this.lastArrival = arrival;
+    if (isOld || (fix.accuracyM ?? 0) > MAX_INACCURACY_M) return false;
     // Batches overlap. A fix from much further back means that the phone's clock has been set.
     if (latest && fix.time <= latest.time && latest.time - fix.time <= MAX_AGE_MS) return false;
 
@@ -42,6 +60,7 @@ export class Track {
       this.fixes = [];
     }
     this.stray = null;
+    this.believedAt = arrival.at;
     this.fixes = [fix, ...this.fixes.filter(({ time }) => fix.time - time <= MEMORY_MS)];
     return true;
   }
@@ -53,7 +72,7 @@ export class Track {
   /** Where the car is heading this moment. Null while fixes are not coming. */
   get course(): Course | null {
     const [fix] = this.fixes;
-    if (!fix || this.isStale(fix)) return null;
+    if (!fix || this.clock.now() - this.believedAt > MAX_AGE_MS) return null;
     const from = this.before(fix, HEADING_MS);
     const earlier = this.before(fix, BEND_MS);
     const turn = earlier === from ? 0 : bearing(from, fix) - bearing(earlier, from);
@@ -66,8 +85,9 @@ export class Track {
     return fix ? { from: this.before(fix, MEMORY_MS), fix } : null;
   }
 
-  private isStale({ time }: Fix): boolean {
-    return this.clock.now() - time > MAX_AGE_MS;
+  /** Both now and of late: a parked car's jitter can look like speed for a moment. */
+  get isUnderWay(): boolean {
+    return [this.course, this.road].every((leg) => leg && isDriving(leg));
   }
 
   /** The fix from that long before, or else the oldest. */

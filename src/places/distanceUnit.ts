@@ -1,6 +1,4 @@
-export const DISTANCE_UNITS = ['km', 'mi'] as const;
-
-export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
+export type DistanceUnit = 'km' | 'mi';
 
 const KM_PER_MILE = 1.609344;
 

@@ -1,6 +1,6 @@
-import type { Language } from '../languages/language';
+import { isEastAsian, type Language } from '../languages/language';
 import type { Point } from './geo';
-import { placeName, type Place } from './place';
+import { namesOf, placeName, type Place } from './place';
 
 /** What a story is about. Its point is the one looked up for `in`, the place's own for `near`. */
 export interface Town extends Point {
@@ -13,6 +13,8 @@ export interface Town extends Point {
   country: string | null;
   /** The bundled place of the same name. */
   place: Place | null;
+  /** It could be either of two towns, such as the two Kansas Cities, so no article is safe. */
+  hasTwin?: boolean;
   /** Set only for a distant city, which is told when asked for and nothing is close by. */
   awayKm?: number;
 }
@@ -21,4 +23,17 @@ export function townNear(place: Place, language: Language): Town {
   const { lat, lon, region, country } = place;
   const name = placeName(place, language);
   return { relation: 'near', name, language, lat, lon, region, country, place };
+}
+
+export function centreOf(town: Town): Point {
+  return town.place ?? town;
+}
+
+export function allNames({ name, place }: Town): string[] {
+  return place ? [name, ...namesOf(place)] : [name];
+}
+
+/** The town's names in the script of a language. */
+export function namesFor(language: Language, town: Town): string[] {
+  return allNames(town).filter((name) => /\p{sc=Latin}/u.test(name) !== isEastAsian(language));
 }

@@ -34,29 +34,30 @@ export class Speaker {
   constructor(private readonly parts: Parts) {}
 
   /**
-   * Calls `onStart` as speech begins, and never where it is cancelled first or a call is on.
+   * Resolves to whether speech began, which it does not if cancelled first or during a call.
    * With no voice installed it starts and ends in silence, so that the story can still be read.
    */
-  say(script: Script, cancel: AbortSignal, onStart: () => void): Promise<void> {
+  say(script: Script, cancel: AbortSignal, onStart: () => void): Promise<boolean> {
     const { voice, audioFocus, locale, notices } = this.parts;
     const { language } = script;
 
     return this.inTurn(async () => {
       const hasVoice = await this.ask(() => voice.canSpeak(locale.tagFor(language)));
       await this.letPromptFinish(cancel);
-      if (cancel.aborted) return;
+      if (cancel.aborted) return false;
       if (hasVoice === false) {
         notices.show({ kind: 'noVoice', language });
         onStart();
-        return;
+        return true;
       }
 
       try {
         const hasFocus = await this.ask(() => audioFocus.request());
-        if (!hasFocus || cancel.aborted) return;
+        if (!hasFocus || cancel.aborted) return false;
         notices.dismiss('noVoice', 'audioBusy');
         onStart();
         await this.readOut(script, cancel);
+        return true;
       } finally {
         await this.ask(() => audioFocus.release());
       }

@@ -1,5 +1,5 @@
 import { statSync } from 'node:fs';
-import { nodeSql } from '../../dev/replay/nodeServices';
+import { nodeServices } from '../../dev/replay/nodeServices';
 import { SimulatedClock } from '../../dev/replay/SimulatedClock';
 import { temporaryFolder } from '../../test/support/files';
 import { CACHE_FILE, DiskCache } from './DiskCache';
@@ -8,7 +8,7 @@ const { signal } = new AbortController();
 
 describe('after 30 MB have been stored', () => {
   const folder = temporaryFolder();
-  const cache = new DiskCache(nodeSql(folder), new SimulatedClock(0));
+  const cache = new DiskCache({ ...nodeServices(folder), clock: new SimulatedClock(0) });
 
   beforeAll(async () => {
     for (let entry = 0; entry < 100; entry++)
@@ -26,7 +26,7 @@ describe('after 30 MB have been stored', () => {
 
 test('an entry is asked for afresh after 30 days', async () => {
   const clock = new SimulatedClock(0);
-  const cache = new DiskCache(nodeSql(), clock);
+  const cache = new DiskCache({ ...nodeServices(), clock });
   await cache.set('key', 'old', signal);
 
   await clock.advanceTo(30 * 24 * 3600_000);

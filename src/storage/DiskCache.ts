@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { HOUR_MS, type Clock } from '../time/clock';
-import { OVERWRITE_DELETED_TEXT, type OpenSql, type SqlDatabase } from './sql';
+import type { DeleteSql, OpenSql, SqlDatabase } from './sql';
 
 export const CACHE_FILE = 'cache.db';
 const MAX_BYTES = 12_000_000;
@@ -11,22 +11,24 @@ const CREATE_TABLE = `CREATE TABLE IF NOT EXISTS entries
   (written INTEGER PRIMARY KEY, key TEXT UNIQUE, savedAt INTEGER, json TEXT)`;
 const BYTES_WRITTEN = '(SELECT coalesce(max(written), 0) FROM entries)';
 
+interface Parts {
+  openSql: OpenSql;
+  deleteSql: DeleteSql;
+  clock: Clock;
+}
+
 /** Values by key in a file of bounded size. A cache that cannot be read or written is empty. */
 export class DiskCache {
   private sql?: SqlDatabase;
-  private isSetUp = false;
   private readonly inTurn = pLimit(1);
 
-  constructor(
-    private readonly openSql: OpenSql,
-    private readonly clock: Clock,
-  ) {}
+  constructor(private readonly parts: Parts) {}
 
   async get<T>(key: string): Promise<T | undefined> {
     return this.use(async (sql) => {
       const [row] = await sql.getAllAsync<{ json: string }>(
         'SELECT json FROM entries WHERE key = ? AND savedAt > ?',
-        [key, this.clock.now() - MAX_AGE_MS],
+        [key, this.parts.clock.now() - MAX_AGE_MS],
       );
       return row && (JSON.parse(row.json) as T);
     }).catch(() => undefined);
@@ -36,9 +38,10 @@ export class DiskCache {
   async set(key: string, value: unknown, signal: AbortSignal): Promise<void> {
     signal.throwIfAborted();
     await this.use(async (sql) => {
+      await sql.execAsync(CREATE_TABLE);
       await sql.runAsync(
         `REPLACE INTO entries VALUES (${BYTES_WRITTEN} + octet_length(?1 || ?3), ?1, ?2, ?3)`,
-        [key, this.clock.now(), JSON.stringify(value)],
+        [key, this.parts.clock.now(), JSON.stringify(value)],
       );
       await sql.runAsync(`DELETE FROM entries WHERE written < ${BYTES_WRITTEN} - ?`, [MAX_BYTES]);
     }).catch(() => undefined);
@@ -53,8 +56,13 @@ export class DiskCache {
     return value;
   }
 
+  /** Deletes the file, which works on a damaged one and on a full disk too. */
   clear(): Promise<void> {
-    return this.use((sql) => sql.execAsync('DELETE FROM entries'));
+    return this.use(async (sql) => {
+      this.sql = undefined;
+      await sql.closeAsync();
+      await this.parts.deleteSql(CACHE_FILE);
+    });
   }
 
   close(): Promise<void> {
@@ -63,9 +71,7 @@ export class DiskCache {
 
   private use<T>(work: (sql: SqlDatabase) => Promise<T>): Promise<T> {
     return this.inTurn(async () => {
-      this.sql ??= await this.openSql(CACHE_FILE);
-      if (!this.isSetUp) await this.sql.execAsync(`${OVERWRITE_DELETED_TEXT}; ${CREATE_TABLE}`);
-      this.isSetUp = true;
+      this.sql ??= await this.parts.openSql(CACHE_FILE);
       return work(this.sql);
     });
   }

@@ -4,7 +4,7 @@ import type { CustomPersona } from '../personas/persona';
 import type { StoredSettings } from '../settings/Settings';
 import { Mirror } from './Mirror';
 import { narrationSchema, personaSchema, settingsSchema } from './schemas';
-import { OVERWRITE_DELETED_TEXT, type OpenSql } from './sql';
+import type { OpenSql } from './sql';
 import { sqliteStorage } from './sqliteStorage';
 
 export const DATABASE_FILE = 'guide.db';
@@ -25,7 +25,8 @@ export async function openDatabase(openSql: OpenSql, sha256: (text: string) => P
   };
 
   try {
-    await sql.execAsync(OVERWRITE_DELETED_TEXT);
+    // Without this, SQLite leaves deleted text readable in the file.
+    await sql.execAsync('PRAGMA secure_delete = ON');
     const rxdb = await createRxDatabase<Collections>({
       name: 'guide',
       storage: sqliteStorage(sql),

@@ -10,5 +10,5 @@ export interface SqlDatabase {
 
 export type OpenSql = (fileName: string) => Promise<SqlDatabase>;
 
-/** Without this, SQLite leaves deleted text readable in the file. */
-export const OVERWRITE_DELETED_TEXT = 'PRAGMA secure_delete = ON';
+/** Deletes a database that exists and is closed. */
+export type DeleteSql = (fileName: string) => Promise<void>;

@@ -3,11 +3,11 @@ import type { Language } from '../languages/language';
 import type { BundledPlaces } from '../places/BundledPlaces';
 import { speedKmh, type Leg } from '../places/course';
 import { placesAhead } from '../places/roadAhead';
-import { townNear, type Town } from '../places/town';
+import { namesFor, townNear, type Town } from '../places/town';
 import type { Settings } from '../settings/Settings';
 import { SECOND_MS, type Clock } from '../time/clock';
 import type { CachedWikipedia } from './CachedWikipedia';
-import { namesFor, ownArticleAmong } from './ownArticle';
+import { ownArticleAmong } from './ownArticle';
 import { TILE_RADIUS_KM, tileOf, type Tile } from './tiles';
 import type { Budget } from './WikipediaHttp';
 

@@ -1,8 +1,8 @@
 import type { Language } from '../languages/language';
 import { localLanguage } from '../languages/localLanguage';
-import type { Town } from '../places/town';
+import { centreOf, namesFor, type Town } from '../places/town';
 import type { CachedWikipedia } from './CachedWikipedia';
-import { centreOf, namesFor, ownArticleAmong } from './ownArticle';
+import { ownArticleAmong } from './ownArticle';
 import { tileOf } from './tiles';
 import type { Budget } from './WikipediaHttp';
 
@@ -17,6 +17,7 @@ export async function findTitle(
   language: Language,
   budget: Budget,
 ): Promise<string | null> {
+  if (town.hasTwin) return null;
   const tile = tileOf(centreOf(town));
   const wikis = new Set<Language>([language, 'en', localLanguage(town.country) ?? 'en']);
   const onTheMap = (wiki: Language) => wikipedia.spotsIn(wiki, tile, budget);

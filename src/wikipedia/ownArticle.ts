@@ -1,28 +1,13 @@
-import { isEastAsian, type Language } from '../languages/language';
-import { distanceKm, type Point } from '../places/geo';
+import { distanceKm } from '../places/geo';
 import { bareName } from '../places/names';
-import { namesOf, reachKm } from '../places/place';
-import type { Town } from '../places/town';
+import { reachKm } from '../places/place';
+import { allNames, centreOf, type Town } from '../places/town';
 import { TOWN_RADIUS_KM } from '../places/TownLookup';
 import type { Spot } from './replies';
 
 // GeoNames and Wikipedia rarely put a town's centre on the same square.
 const CENTRE_DISAGREEMENT_KM = 4;
 const TOWN_TYPE = /^(city|adm)/;
-
-/** Where the town's article should lie. */
-export function centreOf(town: Town): Point {
-  return town.place ?? town;
-}
-
-function allNames({ name, place }: Town): string[] {
-  return place ? [name, ...namesOf(place)] : [name];
-}
-
-/** The town's names in the script that a wiki writes its titles in. */
-export function namesFor(wiki: Language, town: Town): string[] {
-  return allNames(town).filter((name) => /\p{sc=Latin}/u.test(name) !== isEastAsian(wiki));
-}
 
 /** "Andlau (river)" shares the town's name and its place on the map. */
 function isOtherThing({ title, type }: Spot): boolean {

@@ -64,3 +64,13 @@ test('a town with no bundled namesake marks the nearest place as told', async ()
 
   expect(drive.townsTold()).toEqual(['Kaysersberg Vignoble']);
 });
+
+test("a parked car's jitter does not bring on its neighbours", async () => {
+  const drive = await startWithNoSignalIn(hunawihr);
+  drive.sendFix = (fix) =>
+    drive.world.location.deliver({ ...fix, lat: fix.lat + Math.sin(drive.second) / 10_000 });
+
+  await drive.wait({ minutes: 20 });
+
+  expect(drive.townsTold()).toEqual(['Hunawihr']);
+});

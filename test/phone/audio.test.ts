@@ -68,6 +68,15 @@ describe('a call', () => {
     expect(phone.townsTold()).toEqual(['Hunawihr']);
   });
 
+  test("at Start only puts off Wikipedia's credit", async () => {
+    const phone = await guidingPhone(onCall);
+
+    phone.world.audioFocus.isOnCall = false;
+    await phone.wait({ seconds: 10 });
+
+    expect(phone.heard).toMatch(/^Your guide is on\. Stories draw on Wikipedia\./);
+  });
+
   test('explains why Replay is silent', async () => {
     const phone = await guidingPhone();
     onCall(phone);

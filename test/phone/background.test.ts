@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { hunawihr, ribeauville, riquewihr } from '../support/places';
+import { hunawihr, ribeauville, riquewihr, strasbourg } from '../support/places';
 import { guidingPhone, phoneIn } from './lockedPhone';
 
 const never = () => new Promise(() => {});
@@ -202,4 +202,16 @@ test('a build without the model tells the story from Wikipedia', async () => {
   const phone = await guidingPhone(({ nativeModules }) => (nativeModules.OnDeviceModel = null));
 
   expect(phone.latest.source).toBe('wikipedia');
+});
+
+test('foreground-only guiding is not taken for parked while it is behind a map app', async () => {
+  const phone = await phoneIn(ribeauville, ({ location }) => (location.scope = 'whenInUse'));
+  await phone.start();
+  phone.setAppState('background');
+  await phone.towards(strasbourg, { minutes: 50 });
+
+  phone.setAppState('active');
+  await phone.wait({ minutes: 3 });
+
+  expect(phone.townsTold()).toEqual(['Ribeauvillé', 'Strasbourg']);
 });

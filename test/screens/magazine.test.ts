@@ -89,3 +89,12 @@ test('links that failed to load can be tried again', async () => {
 
   expect(screen.getByText('town-hall.example')).toBeVisible();
 });
+
+test('Force Template loads no links', async () => {
+  await openTab('Settings');
+  await tap(/^Force Template/, 'radio');
+
+  await openTab('Magazine');
+
+  expect(linkRequests()).toEqual([]);
+});

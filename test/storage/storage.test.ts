@@ -104,6 +104,16 @@ test('a damaged cache does not stop a story', async () => {
   expect(drive.latest.source).toBe('wikipedia');
 });
 
+test('Clear history erases a damaged cache too', async () => {
+  const folder = temporaryFolder();
+  writeFileSync(`${folder}/cache.db`, 'This was a cache of Hunawihr once. '.repeat(100));
+  const drive = await parkedIn(ribeauville, { folder });
+
+  await drive.guide.clearHistory();
+
+  expect(bytesIn(folder)).not.toContain('Hunawihr');
+});
+
 test('killing the process in mid-write loses nothing that was saved', async () => {
   expect(await survivesKills(3, temporaryFolder())).toEqual([true, true, true]);
 });

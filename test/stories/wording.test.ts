@@ -83,7 +83,10 @@ test('a Japanese name is shown in kanji and spoken by its reading', async () => 
   const summary =
     '宇治市（うじし）は、京都府の南部にある市である。宇治市は古くから茶の産地として知られ、川沿いには有名な寺院が残っている。';
   const pages = [{ language: 'ja', title: '宇治市', at: uji, summary }];
-  const options = { settings: { language: 'ja' }, geocoder: scriptedGeocoder(town('宇治市')) };
+  const options = {
+    settings: { language: 'ja' },
+    geocoder: scriptedGeocoder(town('宇治市', 'JP')),
+  };
   const drive = await startWithPages(uji, pages, options);
 
   await drive.wait({ minutes: 1 });

@@ -78,3 +78,26 @@ test('Clear history empties the cache', async () => {
 
   expect(drive.latest.source).toBe('template');
 });
+
+test.each(['pause', 'stop', 'clearHistory'])(
+  '%s cancels a request that is in flight',
+  async (control) => {
+    const drive = await startGuidingIn(colmar);
+    drive.requests = [];
+    drive.world.wikipedia = () => new Promise(() => {});
+    while (drive.requests.length === 0) await drive.towards(strasbourg, { seconds: 1 });
+
+    await drive.tap(control);
+
+    expect(drive.requests.at(-1).init.signal.aborted).toBe(true);
+  },
+);
+
+test('against a failing server, fetching ahead rests once the hour has seen 60 requests', async () => {
+  const drive = await startGuidingIn(colmar, { settings: { minGapMin: 30 } });
+  drive.world.wikipedia = async () => new Response('', { status: 500 });
+
+  await drive.towards(strasbourg, { minutes: 29 });
+
+  expect(drive.requests).toHaveLength(60);
+});

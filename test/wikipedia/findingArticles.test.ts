@@ -175,3 +175,51 @@ describe('a guide in another language', () => {
     expect(body.url.searchParams.get('variant')).toBe(variant);
   });
 });
+
+test('a name in kana that matches nothing gives way to the article of the place close by', async () => {
+  const options = {
+    settings: { language: 'ja' },
+    geocoder: scriptedGeocoder(town('ユナヴィール')),
+  };
+
+  const drive = await startWithPages(hunawihr, [page('Hunawihr', hunawihr)], options);
+
+  expect(drive.latest).toMatchObject({
+    source: 'wikipedia',
+    text: expect.stringContaining("you're near Hunawihr"),
+  });
+});
+
+test("a Japanese guide abroad opens with its article's name for the town", async () => {
+  const title = 'リボヴィレ';
+  const pages = [
+    page('Ribeauvillé', ribeauville, { titles: { ja: title } }),
+    { language: 'ja', title, summary: JAPANESE },
+  ];
+
+  const drive = await startWithPages(ribeauville, pages, { settings: { language: 'ja' } });
+
+  expect(drive.latest.text).toContain('ここはリボヴィレです。');
+});
+
+describe('twin towns', () => {
+  test('across a national border are told apart by their country', async () => {
+    const geocoder = scriptedGeocoder(town('Nogales', 'MX'));
+
+    const drive = await startWithPages({ lat: 31.328, lon: -110.943 }, [], { geocoder });
+
+    expect(drive.latest.visit.region).toBe('Sonora');
+  });
+
+  test('that are about as near get neither a region nor an article', async () => {
+    const pages = [
+      page('Kansas City, Kansas', { lat: 39.114, lon: -94.627 }, { type: 'city' }),
+      page('Kansas City, Missouri', { lat: 39.1, lon: -94.578 }, { type: 'city' }),
+    ];
+    const geocoder = scriptedGeocoder(town('Kansas City', 'US'));
+
+    const drive = await startWithPages({ lat: 39.19, lon: -94.6 }, pages, { geocoder });
+
+    expect(drive.latest).toMatchObject({ source: 'template', visit: { region: null } });
+  });
+});
