@@ -10,10 +10,6 @@ export interface Municipality {
   centre: Point;
 }
 
-export function contains({ shape }: Municipality, { lat, lon }: Point): boolean {
-  return booleanPointInPolygon([lon, lat], shape);
-}
-
-export function municipalityAt(point: Point, all: Municipality[]): Municipality | undefined {
-  return all.find((municipality) => contains(municipality, point));
+export function municipalityAt({ lat, lon }: Point, all: Municipality[]): Municipality | undefined {
+  return all.find(({ shape }) => booleanPointInPolygon([lon, lat], shape));
 }

@@ -7,7 +7,7 @@ import type { Settings } from '../settings/Settings';
 import { joinSentences } from '../story/sentences';
 import type { Clock } from '../time/clock';
 import type { Script, Story } from './narration';
-import { forArticle, type Cue, type Occasion } from './occasion';
+import type { Cue, Occasion } from './occasion';
 import type { Findings, Researcher } from './Researcher';
 import type { Reteller } from './Reteller';
 import { currentWeather, timeOfDay, type WeatherSnapshot } from './surroundings';
@@ -47,14 +47,11 @@ export class Narrator {
     }
 
     const facts = findings?.facts ?? bundledFacts(occasion);
-    const asRead =
-      findings &&
-      forArticle({ ...occasion, town: findings.town }, findings.language, findings.title);
     // The model retells even an English article in the guide language.
-    const asRetold = { ...occasion, town: asRead?.town ?? town };
+    const asRetold = { ...(findings?.occasion ?? occasion), language, written: occasion.written };
     const retold = mode === 'auto' ? await reteller.retell(facts, asRetold, signal) : null;
     if (retold) return storyOf('ondevice', retold, asRetold, findings);
-    if (asRead) return storyOf('wikipedia', facts, asRead, findings);
+    if (findings) return storyOf('wikipedia', facts, findings.occasion, findings);
     return storyOf('template', [...facts, ...closingLines(occasion)], occasion, null);
   }
 
@@ -63,6 +60,7 @@ export class Narrator {
     const { language, distanceUnit } = settings.values;
     return {
       town,
+      name: town.name,
       cue,
       persona: personas.active,
       language,
@@ -96,5 +94,5 @@ function storyOf(
     personaId: persona.id,
     personaName: persona.name,
   };
-  return { story, town: findings?.town ?? occasion.town };
+  return { story, town: occasion.town };
 }

@@ -1,7 +1,7 @@
 import type { Language } from '../languages/language';
 import type { History } from '../magazine/History';
 import type { BundledPlaces } from '../places/BundledPlaces';
-import { namesFor, townNear, type Town } from '../places/town';
+import { namesFor, townNear } from '../places/town';
 import { articleStory, isSummaryThin, type ArticleStory } from '../story/articleStory';
 import { SECOND_MS, type Clock } from '../time/clock';
 import type { CachedWikipedia } from '../wikipedia/CachedWikipedia';
@@ -15,8 +15,8 @@ import { wordsAfterOpening } from './template';
 const WIKIPEDIA_BUDGET_MS = 6 * SECOND_MS;
 
 export interface Findings extends ArticleCredit, ArticleStory {
-  /** The place whose article it is. */
-  town: Town;
+  /** In the article's language, and about the place whose article it is. */
+  occasion: Occasion;
 }
 
 interface Parts {
@@ -43,15 +43,8 @@ export class Researcher {
       if (!title) continue;
 
       const told = history.factsToldFrom({ title, language });
-      const read = async (leaveOut: string[]) => {
-        const story = await this.read(
-          title,
-          forArticle({ ...occasion, town }, language, title),
-          leaveOut,
-          budget,
-        );
-        return story && { ...story, town, title, language };
-      };
+      const asRead = forArticle({ ...occasion, town }, language, title);
+      const read = (leaveOut: string[]) => this.read(title, asRead, leaveOut, budget);
       const findings = await read(told);
       if (findings) return findings;
       if (told.length > 0) return occasion.cue === 'request' ? read([]) : null;
@@ -82,6 +75,7 @@ export class Researcher {
     const body = isSummaryThin(article, wish)
       ? await wikipedia.body(language, title, budget).catch(() => null)
       : null;
-    return articleStory({ ...article, body }, wish);
+    const story = articleStory({ ...article, body }, wish);
+    return story && { ...story, title, language, occasion };
   }
 }

@@ -18,15 +18,15 @@ const OTHER_SCRIPTS: Partial<Record<Language, RegExp>> = {
 export function checkAnswer(
   answer: string,
   facts: string[],
-  { town, language, written }: Occasion,
+  { town, name, language, written }: Occasion,
   maxWords: number,
 ): string[] | null {
   const text = withoutMarkup(answer);
-  const supplied = numbersIn([town.name, town.region, ...facts].join(' | '));
+  const supplied = numbersIn([name, town.region, ...facts].join(' | '));
   if (numbersIn(text).some((number) => !supplied.includes(number))) return null;
   // A model often refuses in English, whatever it was asked for.
   if (PHRASEBOOKS[written].refusal.test(text) || PHRASEBOOKS.en.refusal.test(text)) return null;
-  if (!isInScriptOf(language, text.replaceAll(town.name, ''))) return null;
+  if (!isInScriptOf(language, text.replaceAll(name, ''))) return null;
 
   const kept: string[] = [];
   let words = 0;

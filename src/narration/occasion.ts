@@ -12,6 +12,8 @@ export type Cue = 'start' | 'arrival' | 'request';
 /** All that shapes one story apart from its article, fixed when the story is begun. */
 export interface Occasion {
   town: Town;
+  /** The town's name as the story says it. */
+  name: string;
   cue: Cue;
   persona: Persona;
   language: Language;
@@ -28,5 +30,5 @@ export interface Occasion {
 export function forArticle(occasion: Occasion, language: Language, title: string): Occasion {
   const [name = withoutQualifier(title)] = namesFor(language, occasion.town);
   const written = language === occasion.language ? occasion.written : language;
-  return { ...occasion, language, written, town: { ...occasion.town, name } };
+  return { ...occasion, language, written, name };
 }

@@ -10,12 +10,12 @@ const LARGE_CITY_POPULATION = 50_000;
 
 /** A story's first sentence. The greeting leads because Bluetooth clips the first second. */
 export function openingLine(occasion: Occasion): string {
-  const { town, cue, written } = occasion;
+  const { town, name, cue, written } = occasion;
   const { opening, farFrom, withRegion } = PHRASEBOOKS[written];
   if (town.awayKm !== undefined) {
-    return farFrom(greeting(occasion), town.name, spokenDistance(town.awayKm, occasion));
+    return farFrom(greeting(occasion), name, spokenDistance(town.awayKm, occasion));
   }
-  const { name, region, relation } = town;
+  const { region, relation } = town;
   const place = withRegion && region && region !== name ? withRegion(name, region) : name;
   const isEntering = relation === 'in' && cue === 'arrival';
   return opening[isEntering ? 'entering' : relation](greeting(occasion), place);
@@ -26,8 +26,8 @@ export function wordsAfterOpening(occasion: Occasion): number {
 }
 
 export function returnLine(occasion: Occasion): string {
-  const { town, written } = occasion;
-  return PHRASEBOOKS[written].again[town.relation](greeting(occasion), town.name);
+  const { town, name, written } = occasion;
+  return PHRASEBOOKS[written].again[town.relation](greeting(occasion), name);
 }
 
 /** What the bundled data knows: the place's size and its nearest city. */

@@ -5,7 +5,7 @@ import type { Voice } from '../speech/audio';
 
 // Where the user's own variety of a language is not installed. Hong Kong's would be Cantonese.
 const USUAL_VARIETIES = ['en-US', 'fr-FR', 'es-ES', 'pt-BR', 'nl-NL', 'zh-CN'];
-// iOS's scale is steep above its default: there, 1.5 is about three times as fast.
+// iOS's scale is steep above its default: there, 1.5 is much too fast to follow.
 const IOS_FASTER_SHARE = 0.3;
 
 let installedTags: string[] = [];

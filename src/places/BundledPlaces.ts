@@ -6,6 +6,8 @@ import { CELL_DEGREES, cellKey, type PlaceData, type PlaceRow } from './placeDat
 
 const MAJOR_CITY_POPULATION = 100_000;
 const MAJOR_CITY_RANGE_KM = 150;
+// Nearer the poles there are no places, and a few kilometres span hundreds of cells.
+const UNINHABITED_LATITUDE = 85;
 const HALF_THE_GLOBE_KM = 20_000;
 
 /** The places that ship with the app. Nothing is loaded until the first question. */
@@ -21,6 +23,7 @@ export class BundledPlaces {
     const latSpan = radiusKm / KM_PER_DEGREE;
     const lonSpan = Math.min(180, latSpan / longitudeScale(point.lat));
     return cellCentres(point.lat, latSpan)
+      .filter((lat) => Math.abs(lat) < UNINHABITED_LATITUDE)
       .flatMap((lat) => cellCentres(point.lon, lonSpan).map((lon) => ({ lat, lon })))
       .flatMap((cell) =>
         this.placesIn(cell).filter(({ lat }) => Math.abs(lat - point.lat) <= latSpan),

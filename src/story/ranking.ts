@@ -6,7 +6,7 @@ import { tellable } from './tellable';
 import { keyThemesIn, TASTE_POINTS, THEME_POINTS, themesIn, type Theme } from './themes';
 import { hasClearTopic, hasLikelyTopic, mentionsTown } from './topic';
 
-export type Grade =
+type Grade =
   /** Good, and on a key theme. */
   | 'key'
   /** Worth a story of its own. */

@@ -13,7 +13,7 @@ export interface Budget {
   isAhead?: boolean;
 }
 
-// The longest articles are a fifth of this.
+// Twenty times the whole article on New York City.
 const MAX_REPLY_LENGTH = 2_000_000;
 const ASKS_FOR_A_PAUSE = new Set([403, 429, 503]);
 

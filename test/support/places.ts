@@ -1,6 +1,6 @@
 import { ALSACE } from '../../dev/samples/routes';
 
-export const { ribeauville, hunawihr, riquewihr, kaysersberg, eguisheim } = ALSACE;
+export const { ribeauville, hunawihr, riquewihr, kaysersberg } = ALSACE;
 
 export const colmar = { lat: 48.0808, lon: 7.3558 };
 export const strasbourg = { lat: 48.5839, lon: 7.7455 };

@@ -27,7 +27,7 @@ export interface Themes {
   livelihood: Terms;
 }
 
-export interface Cues extends Themes {
+interface Cues extends Themes {
   /** Where the town lies: told only to complete a story that would be too short. */
   location: Terms;
   /** Phrases that hold another list's term without its sense, as "Church Street" does. */
