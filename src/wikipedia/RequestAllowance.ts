@@ -6,6 +6,13 @@ const MAX_A_MINUTE_AHEAD = 4;
 const MAX_AN_HOUR_AHEAD = 60;
 const DEFAULT_RETRY_AFTER_MS = MINUTE_MS;
 
+/** Reads a `Retry-After` header, which is a number of seconds or a date. */
+export function retryTime(retryAfter: string | null, now: number): number {
+  const header = retryAfter ?? '';
+  const time = /^\d+$/.test(header) ? now + Number(header) * SECOND_MS : Date.parse(header);
+  return time || now + DEFAULT_RETRY_AFTER_MS;
+}
+
 /** How much this install may ask of Wikipedia. All installs share one rate limit there. */
 export class RequestAllowance {
   private sentAt: number[] = [];
@@ -19,12 +26,8 @@ export class RequestAllowance {
     this.sentAt = [...this.sentWithin(HOUR_MS), this.clock.now()];
   }
 
-  /** Takes a `Retry-After` header, which is a number of seconds or a date. */
   backOff(retryAfter: string | null): void {
-    const now = this.clock.now();
-    const header = retryAfter ?? '';
-    const until = /^\d+$/.test(header) ? now + Number(header) * SECOND_MS : Date.parse(header);
-    this.blockedUntil = Math.max(this.blockedUntil, until || now + DEFAULT_RETRY_AFTER_MS);
+    this.blockedUntil = Math.max(this.blockedUntil, retryTime(retryAfter, this.clock.now()));
   }
 
   private hasRoom(isAhead: boolean): boolean {

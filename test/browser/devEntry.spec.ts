@@ -78,3 +78,33 @@ for (const size of [SMALL_PHONE, { width: 640, height: 360 }]) {
     }
   });
 }
+
+test('leaving the editor asks before it loses what was typed', async ({ page }) => {
+  await openApp(page, SMALL_PHONE);
+  await finishOnboarding(page);
+  await openTab(page, 'Settings');
+  await tap(page, 'Personas');
+  await tap(page, 'Add persona');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Captain');
+  const refusing = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+
+  await page.getByLabel(/back/i).last().click();
+  await refusing;
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Captain');
+});
+
+test("Clear history works on expo-sqlite's own files", async ({ page }) => {
+  await openApp(page, SMALL_PHONE);
+  await finishOnboarding(page);
+  await tap(page, 'Check This Town');
+  await expect(page.getByText('Speaking')).toBeVisible();
+  page.on('dialog', (dialog) => dialog.accept());
+
+  await openTab(page, 'Settings');
+  await tap(page, 'Clear history');
+  await openTab(page, 'Magazine');
+
+  await expect(page.getByText('No stories yet')).toBeVisible();
+  await expect(page.getByText('could not be cleared')).toHaveCount(0);
+});

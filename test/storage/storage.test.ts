@@ -114,6 +114,14 @@ test('Clear history erases a damaged cache too', async () => {
   expect(bytesIn(folder)).not.toContain('Hunawihr');
 });
 
+test('Clear history with nothing to clear is no failure', async () => {
+  const drive = await parkedIn(ribeauville, { folder: temporaryFolder() });
+
+  await drive.guide.clearHistory();
+
+  expect(drive.app.notices.all).toEqual([]);
+});
+
 test('killing the process in mid-write loses nothing that was saved', async () => {
   expect(await survivesKills(3, temporaryFolder())).toEqual([true, true, true]);
 });
