@@ -1,6 +1,6 @@
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
-import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { globSync, readdirSync, readFileSync } from 'node:fs';
@@ -33,18 +33,22 @@ function definedNatively(source: string) {
   };
 }
 
-function checkSyntax(language: string, source: string): void {
-  const errors = parse(language, source)
-    .root()
-    .findAll({ rule: { kind: 'ERROR' } });
-  assert.deepEqual(
-    errors.map((error) => error.text()),
-    [],
+/** The parser marks what it cannot read as an error, and invents an empty token for what is missing. */
+function faultyLines(node: SgNode): number[] {
+  const isFaulty = node.kind() === 'ERROR' || node.text() === '';
+  return isFaulty ? [node.range().start.line + 1] : node.children().flatMap(faultyLines);
+}
+
+function checkSyntax(language: string, source: string, className: string): void {
+  const lines = faultyLines(parse(language, source).root());
+  assert(
+    lines.length === 0,
+    `${className} (${language}) has a syntax error at line ${lines.join(', ')}`,
   );
 }
 
 function checkSource(language: string, source: string, className: string, typeScript: string) {
-  checkSyntax(language, source);
+  checkSyntax(language, source, className);
   assert.deepEqual(namesIn(source, /class (\w+) ?: Module/g), [className]);
 
   const defined = definedNatively(source);
@@ -69,9 +73,9 @@ function checkModule(folder: string): void {
 }
 
 function checkSubscriber(): void {
-  const [className] = subscriberConfig.apple.appDelegateSubscribers;
+  const [className = ''] = subscriberConfig.apple.appDelegateSubscribers;
   const source = readFileSync(`modules/${IOS_SUBSCRIBER}/ios/${className}.swift`, 'utf8');
-  checkSyntax('swift', source);
+  checkSyntax('swift', source, className);
   assert.deepEqual(namesIn(source, /class (\w+): ExpoAppDelegateSubscriber/g), [className]);
 
   // expo-task-manager does not publish the id under which it keeps its tasks.

@@ -97,9 +97,11 @@ export class Guide {
     const { fetchAhead, history, cache, notices } = this.parts;
     this.hush();
     fetchAhead.cancel();
-    await Promise.all([history.clear(), cache.clear()]).catch(() =>
-      notices.show({ kind: 'clearFailed' }),
-    );
+    // The cache goes first: on a full disk, that makes the room that erasing History needs.
+    await cache
+      .clear()
+      .finally(() => history.clear())
+      .catch(() => notices.show({ kind: 'clearFailed' }));
   }
 
   /** While Guide is on screen it follows the position, guiding or not. */
