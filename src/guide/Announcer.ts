@@ -6,7 +6,7 @@ import type { Settings } from '../settings/Settings';
 import type { Clock } from '../time/clock';
 import type { Drafts } from './Drafts';
 import type { Storyteller } from './Storyteller';
-import { nextStep, type Aim, type Proposal } from './timing';
+import { mayBeSameTown, nextStep, type Aim, type Proposal } from './timing';
 import { TownsTold } from './TownsTold';
 import type { Whereabouts } from './Whereabouts';
 
@@ -24,6 +24,7 @@ export interface AnnouncerParts {
 export class Announcer {
   private readonly told: TownsTold;
   private lastStoryAt = -Infinity;
+  private lastGeocoded: Proposal | null = null;
   private nearby: Proposal | null = null;
 
   constructor(
@@ -46,11 +47,12 @@ export class Announcer {
   /** While the geocoder gives no town, each sample proposes a bundled place. */
   proposeNearby(aim: Aim): void {
     const { whereabouts, track, places, settings } = this.parts;
+    this.lastGeocoded = whereabouts.geocoded ?? this.lastGeocoded;
     const close = whereabouts.geocoded ? [] : places.closeTo(aim.point);
     // A car that stands still arrives nowhere, so its further neighbours are not told in turn.
     const town = (track.isUnderWay ? close : close.slice(0, 1))
       .map(({ place }) => townNear(place, settings.values.language))
-      .find((candidate) => !this.told.has(candidate));
+      .find((candidate) => !this.told.has(candidate) && !this.mayBePartOfToldTown(candidate, aim));
     this.nearby = town ? { ...aim, town } : null;
   }
 
@@ -64,6 +66,11 @@ export class Announcer {
     // Asked again, because the car has moved on while the story was written.
     if (!telling || storyteller.isBusy || this.stepFor(proposal) !== 'tell') return;
     await storyteller.tell(telling, 'auto', () => this.noteTold(town));
+  }
+
+  private mayBePartOfToldTown(place: Town, aim: Aim): boolean {
+    const last = this.lastGeocoded;
+    return last !== null && mayBeSameTown(place, last, aim) && this.told.has(last.town);
   }
 
   private get proposal(): Proposal | null {

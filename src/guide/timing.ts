@@ -18,6 +18,8 @@ const CONFIRM_AFTER_MS = 3 * SECOND_MS;
 const THERE_KM = 0.1;
 /** Allows for braking and gentle bends. */
 const ON_COURSE_KM = 0.2;
+const SHORT_OUTAGE_MS = 4 * MINUTE_MS;
+const SAME_MUNICIPALITY_KM = 5;
 
 /** Where the car was expected to be, as judged from one fix. */
 export interface Aim {
@@ -55,4 +57,15 @@ export function nextStep(aim: Aim, course: Course, msUntilGapOpens: number) {
   const isOnCourse = distanceKm(positionAt(course, aim.expectedAt), aim.point) <= ON_COURSE_KM;
   const isConfirmed = fix.time - aim.takenAt >= CONFIRM_AFTER_MS && (isThere || isOnCourse);
   return isConfirmed && msUntilGapOpens <= 0 ? 'tell' : 'prepare';
+}
+
+/**
+ * Losing signal is no arrival. Early in an outage, a place near the last lookup may only be
+ * a quarter or a hamlet of that same town.
+ */
+export function mayBeSameTown(place: Point, lastLookup: Aim, now: Aim): boolean {
+  return (
+    now.takenAt - lastLookup.takenAt < SHORT_OUTAGE_MS &&
+    distanceKm(place, lastLookup.point) < SAME_MUNICIPALITY_KM
+  );
 }
