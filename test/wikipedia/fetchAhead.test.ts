@@ -101,3 +101,15 @@ test('against a failing server, fetching ahead rests once the hour has seen 60 r
 
   expect(drive.requests).toHaveLength(60);
 });
+
+test('nothing is fetched ahead while a story is being written', async () => {
+  const drive = await startGuidingIn(colmar);
+  drive.world.model.isInstalled = true;
+
+  for (let second = 0; second < 120; second++) {
+    await drive.tap('checkThisTown');
+    await drive.towards(strasbourg, { seconds: 1 });
+  }
+
+  expect(drive.requests.filter(({ url }) => url.searchParams.has('exintro'))).toEqual([]);
+});
