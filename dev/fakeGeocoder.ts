@@ -3,9 +3,8 @@ import { languageCodeOf } from '../src/languages/PhoneLocale';
 import type { Point } from '../src/places/geo';
 import { placeName } from '../src/places/place';
 import { TOWN_RADIUS_KM, type Address, type ReverseGeocoder } from '../src/places/TownLookup';
-import { SECOND_MS } from '../src/time/clock';
+import { SECOND_MS, sleep } from '../src/time/clock';
 import { municipalityAt } from './standIns/municipalities';
-import { sleep } from './standIns/sleep';
 import type { World } from './standIns/World';
 
 const LOOKUP_MS = SECOND_MS;

@@ -1,6 +1,5 @@
 import type { OnDeviceModel } from '../../src/narration/Reteller';
-import { SECOND_MS, type Clock } from '../../src/time/clock';
-import { sleep } from './sleep';
+import { SECOND_MS, sleep, type Clock } from '../../src/time/clock';
 
 function repeatFacts(prompt: string): string {
   const facts = /^Facts: (.*)$/m.exec(prompt)?.[1] ?? '[]';

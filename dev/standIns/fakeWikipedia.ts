@@ -1,10 +1,9 @@
 import { isLanguage, type Language } from '../../src/languages/language';
 import { distanceKm, type Point } from '../../src/places/geo';
-import type { Clock } from '../../src/time/clock';
+import { sleep, type Clock } from '../../src/time/clock';
 import type { PageLink } from '../../src/wikipedia/externalLinks';
 import type { Spot } from '../../src/wikipedia/replies';
 import type { Fetch } from '../../src/wikipedia/WikipediaHttp';
-import { sleep } from './sleep';
 
 export interface WikiArticle {
   summary: string;

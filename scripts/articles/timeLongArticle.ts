@@ -1,5 +1,7 @@
 import type { Language } from '../../src/languages/language';
 import type { PresetId } from '../../src/personas/presets';
+import { millisecondsFor } from '../bench/meters';
+import { percentile } from '../bench/statistics';
 import type { Article } from './readArticles';
 import { spokenStory } from './spokenStory';
 
@@ -14,13 +16,8 @@ export function timeLongArticle(articles: Article[], lang: Language, persona: Pr
     .map(({ lead, text }) => `${(text ?? lead).replace(/^=.*$/gm, '')}\n`)
     .join('');
   const article = { lang, title: 'Longtown', lead: '', text: ''.padEnd(CHARACTERS, prose) };
-  const time = () => {
-    const start = performance.now();
-    spokenStory(article, persona);
-    return Math.round(performance.now() - start);
-  };
-
+  const time = () => Math.round(millisecondsFor(() => spokenStory(article, persona)));
   const firstCall = time();
-  const later = Array.from({ length: LATER_CALLS }, time).sort((a, b) => a - b);
-  return { 'first call': firstCall, 'median after': later[Math.floor(LATER_CALLS / 2)] };
+  const later = Array.from({ length: LATER_CALLS }, time);
+  return { 'first call': firstCall, 'median after': percentile(later, 0.5) };
 }

@@ -2,7 +2,7 @@ import type { WrittenLanguage } from '../languages/language';
 import { MAX_STORY_WORDS } from '../story/length';
 import type { Occasion } from './occasion';
 
-const LANGUAGE_NAMES: Record<WrittenLanguage, string> = {
+const ENGLISH_NAMES: Record<WrittenLanguage, string> = {
   en: 'English',
   de: 'German',
   fr: 'French',
@@ -36,7 +36,7 @@ export function promptFor(
     '- Retell the facts in that style. The style sets your tone of voice and nothing else.',
     '- Add no fact, name, date or number of your own. Write numbers in digits, as given.',
     '- The driver has just been greeted and told where they are. Do neither again.',
-    `- Write in ${LANGUAGE_NAMES[written]}, in plain spoken sentences with no lists or links.`,
+    `- Write in ${ENGLISH_NAMES[written]}, in plain spoken sentences with no lists or links.`,
     `- Use ≤${MAX_STORY_WORDS} words; about 60 is best.`,
   ].join('\n');
 }

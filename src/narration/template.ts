@@ -51,15 +51,15 @@ export function bundledFacts(occasion: Occasion): string[] {
 /** The weather, where it is known, and the time of day. */
 export function closingLines({ weather, timeOfDay, written, turn }: Occasion): string[] {
   const phrases = PHRASEBOOKS[written];
-  const farewell = inTurn(phrases.timeOfDay[timeOfDay], turn);
+  const farewell = choiceForTurn(phrases.timeOfDay[timeOfDay], turn);
   return weather ? [phrases.weather[weather], farewell] : [farewell];
 }
 
 function greeting({ written, persona, turn }: Occasion): string {
-  return inTurn(PHRASEBOOKS[written].greetings[persona.takesAfter], turn);
+  return choiceForTurn(PHRASEBOOKS[written].greetings[persona.takesAfter], turn);
 }
 
-function inTurn(choices: readonly [string, ...string[]], turn: number): string {
+function choiceForTurn(choices: readonly [string, ...string[]], turn: number): string {
   return choices[turn % choices.length] ?? choices[0];
 }
 

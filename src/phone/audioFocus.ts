@@ -1,5 +1,6 @@
 import { AudioFocus as Native } from '../../modules/audio-focus';
 import type { AudioFocus } from '../speech/audio';
+import { sleep } from '../time/clock';
 import { clock } from './clock';
 
 const RELEASE_ATTEMPTS = 10;
@@ -15,7 +16,7 @@ export const audioFocus: AudioFocus = {
       try {
         return await Native.abandon();
       } catch {
-        await new Promise<void>((resolve) => clock.setTimer(RETRY_MS, resolve));
+        await sleep(clock, RETRY_MS);
       }
     }
   },

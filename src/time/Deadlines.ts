@@ -6,7 +6,7 @@ interface Wait {
 }
 
 /**
- * Every wait in the app. Android freezes timers in the background while fixes keep coming,
+ * The guide's waits. Android freezes timers in the background while fixes keep coming,
  * so a wait ends by its timer or at the next `endOverdue`, whichever comes first.
  */
 export class Deadlines {

@@ -1,4 +1,4 @@
-import { sleep } from '../../dev/standIns/sleep';
+import { sleep } from '../../src/time/clock';
 import { parkedIn, startGuidingIn } from '../support/drive';
 import { hunawihr, ribeauville, strasbourg } from '../support/places';
 
